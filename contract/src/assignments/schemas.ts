@@ -1,0 +1,148 @@
+import { z } from 'zod';
+
+const LONGEST_RECORDING_SEC = 4 * 60 * 60;
+export const LONGEST_NOTE = 2000;
+export const LONGEST_ANSWER = 50_000;
+export const MOST_ITEMS_AT_ONCE = 20;
+
+const day = z.iso.date('That is not a real date.');
+const moment = z.iso.datetime({ offset: true }).transform((at) => new Date(at).toISOString());
+const second = z
+  .int()
+  .min(0)
+  .max(LONGEST_RECORDING_SEC + 1);
+const rating = z.int().min(0, 'A rating is from 0 to 10.').max(10, 'A rating is from 0 to 10.').nullable();
+const range = z.object({ from: second, to: second });
+const repeat = z.object({ weekdays: z.array(z.int().min(1).max(7)).max(7), endsOn: day });
+const schedule = z.object({ dueDate: day.nullable().default(null), repeat: repeat.nullable().default(null) });
+const note = z.string().trim().max(LONGEST_NOTE, 'A note can be up to 2,000 characters.');
+
+export const utcOffsetMin = z
+  .int()
+  .min(-12 * 60)
+  .max(14 * 60);
+
+export const newAssignments = schedule.extend({
+  clientProfileId: z.uuid(),
+  contentItemIds: z
+    .array(z.uuid())
+    .min(1, 'Choose something to assign.')
+    .max(MOST_ITEMS_AT_ONCE, `Assign up to ${MOST_ITEMS_AT_ONCE} items at a time.`),
+  note: note.default(''),
+});
+export type NewAssignments = z.infer<typeof newAssignments>;
+
+export const assignmentChange = z.object({
+  note: note.optional(),
+  schedule: schedule.optional(),
+  paused: z.boolean().optional(),
+});
+export type AssignmentChange = z.infer<typeof assignmentChange>;
+
+/** One sitting with a recording. Its device sends all of it again, with a higher revision, as it grows. */
+export const listen = z.object({
+  id: z.uuid(),
+  assignmentId: z.uuid(),
+  revision: z.int32().min(0),
+  startedAt: moment,
+  utcOffsetMin,
+  lastHeardAt: moment,
+  ranges: z
+    .array(range.refine(({ from, to }) => from < to, 'A range ends after it starts.'))
+    .max(LONGEST_RECORDING_SEC / 2),
+  positionSec: second,
+  ratingBefore: rating.default(null),
+  ratingAfter: rating.default(null),
+});
+export type Listen = z.infer<typeof listen>;
+
+export const newAnswer = z.object({
+  id: z.uuid(),
+  assignmentId: z.uuid(),
+  answeredAt: moment,
+  utcOffsetMin,
+  response: z
+    .string()
+    .trim()
+    .min(1, 'Write a few words first.')
+    .max(LONGEST_ANSWER, 'An answer can be up to 50,000 characters.'),
+});
+export type NewAnswer = z.infer<typeof newAnswer>;
+
+/** One day of a repeating assignment, or the whole of a one-off. */
+const occurrence = z.object({
+  day,
+  paused: z.boolean(),
+  heard: z.array(range),
+  completedAt: z.string().nullable(),
+});
+export type Occurrence = z.infer<typeof occurrence>;
+
+export const assignment = z.object({
+  id: z.uuid(),
+  contentItemId: z.uuid(),
+  clientProfileId: z.uuid(),
+  assignedBy: z.uuid(),
+  kind: z.enum(['recording', 'activity']),
+  title: z.string(),
+  mediaKey: z.string().nullable(),
+  durationSec: z.int().nullable(),
+  endsAsleep: z.boolean(),
+  prompt: z.string().nullable(),
+  note: z.string(),
+  startsOn: day,
+  dueDate: day.nullable(),
+  repeat: repeat.nullable(),
+  status: z.enum(['assigned', 'in_progress', 'completed', 'ended', 'paused', 'withdrawn']),
+  progressSec: z.int(),
+  response: z.string().nullable(),
+  completedAt: z.string().nullable(),
+  resume: z.object({ positionSec: z.int(), at: z.string() }).nullable(),
+  occurrences: z.array(occurrence),
+});
+export type Assignment = z.infer<typeof assignment>;
+
+export const assignmentList = z.object({
+  /** The client's own day, which may not be the reader's. */
+  today: day,
+  assignments: z.array(assignment),
+  hasEarlier: z.boolean(),
+});
+export type AssignmentList = z.infer<typeof assignmentList>;
+
+const answer = z.object({
+  id: z.uuid(),
+  assignmentId: z.uuid(),
+  title: z.string(),
+  day,
+  response: z.string(),
+});
+export type Answer = z.infer<typeof answer>;
+
+const pastListen = z.object({
+  id: z.uuid(),
+  assignmentId: z.uuid(),
+  title: z.string(),
+  durationSec: z.int(),
+  day,
+  startedAt: z.string(),
+  ranges: z.array(range),
+  ratingBefore: rating,
+  ratingAfter: rating,
+});
+export type PastListen = z.infer<typeof pastListen>;
+
+/** What a client did over a run of days. */
+export const progress = z.object({
+  today: day,
+  from: day,
+  to: day,
+  completion: z.object({ completed: z.int(), counted: z.int() }),
+  days: z.array(z.object({ day, completed: z.int(), counted: z.int() })),
+  listens: z.array(pastListen),
+  answers: z.array(answer),
+  syncedAt: z.string().nullable(),
+});
+export type Progress = z.infer<typeof progress>;
+
+export const answerList = z.object({ answers: z.array(answer) });

@@ -1,0 +1,106 @@
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  type AudioPlayer,
+  type AudioStatus as NativeStatus,
+} from 'expo-audio';
+import { LOCK_SCREEN_LABEL, type AudioRequest, type AudioStatus, type OpenAudio } from './player-types';
+
+let player: AudioPlayer | undefined;
+let onLockScreen = false;
+let current: OpenAudio | undefined;
+
+async function beginPlayback(native: AudioPlayer, isStillWanted: () => boolean): Promise<void> {
+  // A call or a recording replaces the audio session, so the whole mode is set again each time.
+  await setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'doNotMix',
+    allowsRecording: false,
+  });
+  if (!isStillWanted()) return;
+  // Android stops background audio that is not on the lock screen, and iOS stacks handlers at each activation.
+  if (!onLockScreen) {
+    native.setActiveForLockScreen(true, LOCK_SCREEN_LABEL, { showSeekBackward: true, showSeekForward: true });
+    onLockScreen = true;
+  }
+  native.play();
+}
+
+function stateOf(status: NativeStatus): AudioStatus['state'] {
+  if (status.error) return 'failed';
+  if (status.didJustFinish) return 'ended';
+  // Android reports `playing` while it buffers; iOS reports that it is waiting.
+  if (status.playing) return status.isBuffering ? 'loading' : 'playing';
+  return status.timeControlStatus === 'waitingToPlayAtSpecifiedRate' ? 'loading' : 'paused';
+}
+
+/** Loads audio into the app's one player, closing whatever was there. */
+export function openAudio({ uri, startSec = 0, autoplay, onStatus }: AudioRequest): OpenAudio {
+  current?.close();
+  const native = (player ??= createAudioPlayer(null, { keepAudioSessionActive: true, updateInterval: 500 }));
+  let stage: 'loading' | 'seeking' | 'ready' | 'closed' = 'loading';
+  let wantsToPlay = autoplay;
+  let positionSec = startSec;
+
+  const report = (state: AudioStatus['state']): void => onStatus?.({ state, positionSec, rate: 1 });
+  const fail = (): void => {
+    if (stage !== 'closed') report('failed');
+  };
+
+  // iOS ignores a seek until the item has loaded, and playing first would let out the opening words.
+  async function moveToStart(): Promise<void> {
+    stage = 'seeking';
+    if (positionSec > 0) await native.seekTo(positionSec, 0, 0);
+    if (current !== audio) return;
+    stage = 'ready';
+    if (wantsToPlay) audio.play();
+    else report('paused');
+  }
+
+  const subscription = native.addListener('playbackStatusUpdate', (status) => {
+    if (stage === 'ready') {
+      // A failed item reports position zero, which would lose the place.
+      if (!status.error) positionSec = status.currentTime;
+      report(stateOf(status));
+    } else if (status.error) fail();
+    // An event from the previous audio may still be on its way, so the player itself is asked.
+    else if (stage === 'loading' && native.isLoaded) moveToStart().catch(fail);
+  });
+
+  const audio: OpenAudio = {
+    play() {
+      wantsToPlay = true;
+      if (stage === 'ready') beginPlayback(native, () => wantsToPlay && stage === 'ready').catch(fail);
+      else if (stage !== 'closed') report('loading');
+    },
+    pause() {
+      wantsToPlay = false;
+      if (stage === 'ready') native.pause();
+      else if (stage !== 'closed') report('paused');
+    },
+    seek(seconds) {
+      positionSec = seconds;
+      if (stage === 'ready' || stage === 'seeking') native.seekTo(seconds, 0, 0).catch(fail);
+    },
+    close() {
+      if (stage === 'closed') return;
+      stage = 'closed';
+      current = undefined;
+      subscription.remove();
+      native.pause();
+      report('closed');
+    },
+  };
+  current = audio;
+  native.replace({ uri });
+  if (autoplay) report('loading');
+  return audio;
+}
+
+/** Closes any audio and gives up the player, so that the lock screen cannot start it again. */
+export function releasePlayer(): void {
+  current?.close();
+  if (onLockScreen) player?.setActiveForLockScreen(false);
+  onLockScreen = false;
+}
