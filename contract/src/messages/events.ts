@@ -1,11 +1,12 @@
-import type { ChatMessage, NewMessage, ReadMark } from './schemas';
+import type { MessagePlace, NewMessage } from './schemas';
 
 export interface MessageClientEvents {
   'message:send': (message: NewMessage, acknowledge: (reply: unknown) => void) => void;
-  'message:read': (mark: ReadMark, acknowledge: (reply: unknown) => void) => void;
+  'message:read': (upTo: MessagePlace, acknowledge: (reply: unknown) => void) => void;
 }
 
+/** These carry no text: between servers, a large event passes through the database unencrypted. */
 export interface MessageServerEvents {
-  'message:new': (message: ChatMessage) => void;
-  'message:read': (mark: ReadMark) => void;
+  'message:new': (place: MessagePlace) => void;
+  'message:read': (upTo: MessagePlace) => void;
 }

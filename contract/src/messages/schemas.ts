@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { MAX_MESSAGE_LENGTH, messageLength } from './limits';
 
-export const messageSchema = z.object({
+export const SentMessage = z.object({
   id: z.uuid(),
   conversationId: z.uuid(),
-  clientProfileId: z.uuid(),
   /** Its place in the conversation, counting from 1. */
   position: z.int(),
   senderUserId: z.uuid(),
@@ -12,9 +11,9 @@ export const messageSchema = z.object({
   sentAt: z.string(),
   readAt: z.string().nullable(),
 });
-export type ChatMessage = z.infer<typeof messageSchema>;
+export type SentMessage = z.infer<typeof SentMessage>;
 
-export const newMessageSchema = z.object({
+export const NewMessage = z.object({
   /** Made on the device, so that sending it twice stores it once. */
   id: z.uuid(),
   conversationId: z.uuid(),
@@ -26,7 +25,22 @@ export const newMessageSchema = z.object({
       'A message can have up to 4,000 characters.',
     ),
 });
-export type NewMessage = z.infer<typeof newMessageSchema>;
+export type NewMessage = z.infer<typeof NewMessage>;
 
-export const readMarkSchema = z.object({ conversationId: z.uuid(), position: z.int32().positive() });
-export type ReadMark = z.infer<typeof readMarkSchema>;
+export const MessagePlace = z.object({ conversationId: z.uuid(), position: z.int32().positive() });
+export type MessagePlace = z.infer<typeof MessagePlace>;
+
+export const Conversation = z.object({
+  id: z.uuid(),
+  clientProfileId: z.uuid(),
+  /** The practitioner to a client, and the client to a practitioner. */
+  partnerId: z.uuid(),
+  partnerName: z.string(),
+  /** For a child's conversation: the child to the guardian, and the guardian to the practitioner. */
+  aside: z.string().nullable(),
+  /** False once the two no longer work together. What was written stays readable. */
+  open: z.boolean(),
+  unread: z.int(),
+  lastMessage: z.object({ preview: z.string(), sentAt: z.string(), mine: z.boolean() }).nullable(),
+});
+export type Conversation = z.infer<typeof Conversation>;
