@@ -1,0 +1,105 @@
+import { z } from 'zod';
+import { bookingStatuses } from './status';
+
+const instant = z.iso.datetime({ offset: true, error: 'Give the time in ISO 8601, with its zone.' });
+
+export const cancelReasons = ['client', 'practice', 'hold_ended', 'payment_declined'] as const;
+export type CancelReason = (typeof cancelReasons)[number];
+
+/** What a client agrees to. It is frozen on the booking. */
+const agreementSchema = z.object({
+  priceMinor: z.number(),
+  depositMinor: z.number(),
+  currency: z.string(),
+  cancellationHours: z.number(),
+  lateCancelRefundPct: z.number(),
+});
+export type Agreement = z.infer<typeof agreementSchema>;
+
+export const bookingSchema = agreementSchema.extend({
+  id: z.string(),
+  practiceId: z.string(),
+  clientProfileId: z.string(),
+  clientName: z.string(),
+  practitionerId: z.string(),
+  practitionerName: z.string(),
+  serviceId: z.string(),
+  serviceName: z.string(),
+  start: z.string(),
+  end: z.string(),
+  /** The practice's offset from UTC at the start, so that the app needs no zone tables. */
+  practiceOffsetMin: z.number(),
+  status: z.enum(bookingStatuses),
+  callId: z.string(),
+  termsAcceptedAt: z.string(),
+  /** Set while the status is pending_payment. */
+  holdExpiresAt: z.string().nullable(),
+  cancelReason: z.enum(cancelReasons).nullable(),
+  packageCreditId: z.string().nullable(),
+  /** All that was paid. Refunds do not lower it. */
+  paidMinor: z.number(),
+  /** What the client says they have paid, and staff have not yet marked as received. */
+  claimedMinor: z.number(),
+  /** What is left to pay, less any claim. */
+  balanceMinor: z.number(),
+  /** There is a balance, and the session starts within 24 hours or has taken place. */
+  balanceDue: z.boolean(),
+  refundMinor: z.number(),
+  refundPending: z.boolean(),
+  /** Its payments went through the test provider, so no money moved. */
+  simulated: z.boolean(),
+  formsDue: z.array(z.object({ id: z.string(), title: z.string() })),
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+export const slotsQuerySchema = z.object({ serviceId: z.uuid(), clientProfileId: z.uuid() });
+
+export const slotSchema = z.object({ start: z.string(), end: z.string(), practiceOffsetMin: z.number() });
+export type Slot = z.infer<typeof slotSchema>;
+export const slotsSchema = z.object({ slots: z.array(slotSchema) });
+
+export const newBookingSchema = slotsQuerySchema.extend({
+  start: instant,
+  termsAccepted: z.literal(true, 'Accept the cancellation terms to book.'),
+  /** Made on the device, so that a repeated request gives the same booking. */
+  id: z.uuid().optional(),
+  useCredit: z.boolean().optional(),
+  /** What the client was shown. The booking is refused if any of it has changed since. */
+  agreed: agreementSchema.optional(),
+});
+export type NewBooking = z.infer<typeof newBookingSchema>;
+
+export const moveSchema = z.object({ start: instant });
+
+export const cancellationPreviewSchema = z.object({
+  late: z.boolean(),
+  refundMinor: z.number(),
+  creditRestored: z.boolean(),
+});
+export type CancellationPreview = z.infer<typeof cancellationPreviewSchema>;
+
+/** The preview that the caller agreed to. If the outcome now differs, the server asks again with a 409. */
+export const cancellationSchema = cancellationPreviewSchema.partial();
+
+export const pageSchema = z.object({
+  offset: z.coerce.number().int().min(0).max(1_000_000).default(0),
+  limit: z.coerce.number().int().min(1).max(200).default(50),
+});
+
+/** Oldest first, except for `past`. `from` and `to` are dates in practice time, both included. */
+export const bookingsQuerySchema = pageSchema.extend({
+  when: z.enum(['upcoming', 'past']).optional(),
+  clientProfileId: z.uuid().optional(),
+  practitionerId: z.uuid().optional(),
+  from: z.iso.date().optional(),
+  to: z.iso.date().optional(),
+});
+export const bookingsPageSchema = z.object({
+  bookings: z.array(bookingSchema),
+  nextOffset: z.number().nullable(),
+});
+
+export const newSuggestionSchema = z.object({ serviceId: z.uuid(), start: instant });
+
+export const suggestionSchema = slotSchema.extend({ serviceId: z.string(), serviceName: z.string() });
+export type Suggestion = z.infer<typeof suggestionSchema>;

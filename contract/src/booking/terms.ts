@@ -1,0 +1,45 @@
+export interface CancellationTerms {
+  cancellationHours: number;
+  lateCancelRefundPct: number;
+}
+
+export const BALANCE_DUE_HOURS = 24;
+
+const hoursBefore = (start: string, hours: number): string =>
+  new Date(Date.parse(start) - hours * 3_600_000).toISOString();
+
+/** The last moment at which a client can cancel for a full refund, or move the session. */
+export function cancellationCutoff(start: string, terms: CancellationTerms): string {
+  return hoursBefore(start, terms.cancellationHours);
+}
+
+export function isPastCutoff(start: string, terms: CancellationTerms, now: string): boolean {
+  return Date.parse(now) > Date.parse(cancellationCutoff(start, terms));
+}
+
+export function balanceDueAt(start: string): string {
+  return hoursBefore(start, BALANCE_DUE_HOURS);
+}
+
+function noticeInWords(hours: number): string {
+  if (hours === 0) return 'at any time before the start';
+  if (hours > 48 && hours % 24 === 0) return `up to ${hours / 24} days before the start`;
+  return `up to ${hours} ${hours === 1 ? 'hour' : 'hours'} before the start`;
+}
+
+function lateRefundInWords(percent: number): string {
+  if (percent === 0) return 'nothing is refunded';
+  return percent === 100 ? 'what you paid is still refunded' : `${percent}% of what you paid is refunded`;
+}
+
+/** The terms as sentences, for the review screen, the confirmation mail and the practice's settings. */
+export function termsInWords(terms: CancellationTerms, paidWith: 'money' | 'credit' | 'nothing'): string[] {
+  const early = `Cancel or move ${noticeInWords(terms.cancellationHours)}`;
+  const late = 'If you cancel later or miss the session';
+  if (paidWith === 'nothing') return [`${early}.`, 'After that you can still cancel, at no cost.'];
+  if (paidWith === 'credit') return [`${early}, and you keep your credit.`, `${late}, the credit is used.`];
+  return [
+    `${early}, with a full refund if you cancel.`,
+    `${late}, ${lateRefundInWords(terms.lateCancelRefundPct)}.`,
+  ];
+}
