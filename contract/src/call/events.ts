@@ -1,0 +1,51 @@
+import type { BookingStatus } from '../booking/status';
+import type { IceServer, JoinRequest, Side, Signal } from './schemas';
+
+/** A place in the room. It outlives a dropped socket, so that media which still flows is left alone. */
+export interface Seat {
+  attempt: string;
+  connected: boolean;
+}
+
+/** The whole room, sent after every change. A device ignores a version older than the one it holds. */
+export interface RoomState {
+  bookingId: string;
+  version: number;
+  status: BookingStatus;
+  /** Counts send-backs and endings, each of which needs a new peer connection. */
+  sitting: number;
+  admittedAt: string | null;
+  seats: Record<Side, Seat | null>;
+}
+
+export interface Refusal {
+  code: string;
+  message: string;
+}
+
+export type RoomReply<Data> = { ok: true; data: Data } | { ok: false; error: Refusal };
+
+type RoomCommand = (request: { bookingId: string }, reply: (result: RoomReply<RoomState>) => void) => void;
+
+export interface CallClientEvents {
+  'room:join': (
+    request: JoinRequest,
+    reply: (result: RoomReply<{ room: RoomState; iceServers: IceServer[] }>) => void,
+  ) => void;
+  'room:leave': RoomCommand;
+  'room:admit': RoomCommand;
+  'room:send-back': RoomCommand;
+  'call:end': RoomCommand;
+  'call:signal': (signal: Signal, reply: (result: RoomReply<null>) => void) => void;
+}
+
+export interface CallServerEvents {
+  /** The room changed, and nobody is admitted. */
+  'room:waiting': (room: RoomState) => void;
+  /** The room changed, and its session is in progress. */
+  'room:admitted': (room: RoomState) => void;
+  'call:end': (room: RoomState) => void;
+  /** Another device of the same person took the seat. */
+  'room:replaced': () => void;
+  'call:signal': (signal: Signal) => void;
+}
