@@ -1,4 +1,4 @@
-const { readFile, writeFile } = require('node:fs/promises');
+const { readFile, rename, writeFile } = require('node:fs/promises');
 const path = require('node:path');
 const { withDangerousMod } = require('expo/config-plugins');
 
@@ -28,7 +28,9 @@ module.exports = (config) =>
         require.resolve('expo-audio/package.json', { paths: [mod.modRequest.projectRoot] }),
       );
       const file = path.join(library, PLAYER_SOURCE);
-      await writeFile(file, addHeadphonePause(await readFile(file, 'utf8')));
+      // Replaced rather than rewritten, since an installed file may be a hard link to a shared store.
+      await writeFile(`${file}.new`, addHeadphonePause(await readFile(file, 'utf8')));
+      await rename(`${file}.new`, file);
       return mod;
     },
   ]);

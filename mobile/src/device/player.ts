@@ -4,11 +4,12 @@ import {
   type AudioPlayer,
   type AudioStatus as NativeStatus,
 } from 'expo-audio';
+import { Platform } from 'react-native';
 import { LOCK_SCREEN_LABEL, type AudioRequest, type AudioStatus, type OpenAudio } from './player-types';
 
 let player: AudioPlayer | undefined;
 let onLockScreen = false;
-let current: OpenAudio | undefined;
+let detachCurrent: (() => void) | undefined;
 
 async function beginPlayback(native: AudioPlayer, isStillWanted: () => boolean): Promise<void> {
   // A call or a recording replaces the audio session, so the whole mode is set again each time.
@@ -27,6 +28,13 @@ async function beginPlayback(native: AudioPlayer, isStillWanted: () => boolean):
   native.play();
 }
 
+/** So that a headphone button cannot start closed audio. iOS keeps its one activation and loses the audio instead. */
+function disarmLockScreen(native: AudioPlayer): void {
+  if (Platform.OS === 'ios') return native.replace({});
+  native.setActiveForLockScreen(false);
+  onLockScreen = false;
+}
+
 function stateOf(status: NativeStatus): AudioStatus['state'] {
   if (status.error) return 'failed';
   if (status.didJustFinish) return 'ended';
@@ -37,7 +45,7 @@ function stateOf(status: NativeStatus): AudioStatus['state'] {
 
 /** Loads audio into the app's one player, closing whatever was there. */
 export function openAudio({ uri, startSec = 0, autoplay, onStatus }: AudioRequest): OpenAudio {
-  current?.close();
+  detachCurrent?.();
   const native = (player ??= createAudioPlayer(null, { keepAudioSessionActive: true, updateInterval: 500 }));
   let stage: 'loading' | 'seeking' | 'ready' | 'closed' = 'loading';
   let wantsToPlay = autoplay;
@@ -52,7 +60,7 @@ export function openAudio({ uri, startSec = 0, autoplay, onStatus }: AudioReques
   async function moveToStart(): Promise<void> {
     stage = 'seeking';
     if (positionSec > 0) await native.seekTo(positionSec, 0, 0);
-    if (current !== audio) return;
+    if (detachCurrent !== detach) return;
     stage = 'ready';
     if (wantsToPlay) audio.play();
     else report('paused');
@@ -67,6 +75,14 @@ export function openAudio({ uri, startSec = 0, autoplay, onStatus }: AudioReques
     // An event from the previous audio may still be on its way, so the player itself is asked.
     else if (stage === 'loading' && native.isLoaded) moveToStart().catch(fail);
   });
+
+  function detach(): void {
+    stage = 'closed';
+    detachCurrent = undefined;
+    subscription.remove();
+    native.pause();
+    report('closed');
+  }
 
   const audio: OpenAudio = {
     play() {
@@ -85,22 +101,12 @@ export function openAudio({ uri, startSec = 0, autoplay, onStatus }: AudioReques
     },
     close() {
       if (stage === 'closed') return;
-      stage = 'closed';
-      current = undefined;
-      subscription.remove();
-      native.pause();
-      report('closed');
+      detach();
+      disarmLockScreen(native);
     },
   };
-  current = audio;
+  detachCurrent = detach;
   native.replace({ uri });
   if (autoplay) report('loading');
   return audio;
-}
-
-/** Closes any audio and gives up the player, so that the lock screen cannot start it again. */
-export function releasePlayer(): void {
-  current?.close();
-  if (onLockScreen) player?.setActiveForLockScreen(false);
-  onLockScreen = false;
 }

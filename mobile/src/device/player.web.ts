@@ -79,7 +79,3 @@ export function openAudio({ uri, startSec = 0, autoplay, onStatus }: AudioReques
   if (autoplay) audio.play();
   return audio;
 }
-
-export function releasePlayer(): void {
-  current?.close();
-}

@@ -1,0 +1,20 @@
+import type { Assignment } from '@hypno/contract/assignments/schemas';
+
+export const AWAY_MS = 60 * 60 * 1000;
+const NOT_WORTH_RESUMING_SEC = 5;
+
+export interface ResumePoint {
+  positionSec: number;
+  /** After an hour the listener has come out of it, and resuming would skip the induction. */
+  wasAway: boolean;
+}
+
+export function resumePoint(
+  { resume, durationSec }: Pick<Assignment, 'resume' | 'durationSec'>,
+  nowMs: number,
+): ResumePoint | null {
+  if (!resume || durationSec === null) return null;
+  const { positionSec, at } = resume;
+  if (positionSec < NOT_WORTH_RESUMING_SEC || positionSec > durationSec - NOT_WORTH_RESUMING_SEC) return null;
+  return { positionSec, wasAway: nowMs - Date.parse(at) >= AWAY_MS };
+}

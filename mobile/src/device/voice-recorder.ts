@@ -1,0 +1,46 @@
+import {
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  useAudioRecorder,
+} from 'expo-audio';
+import { useMemo } from 'react';
+import { keepAudio } from './own-audio';
+import { levelFromDecibels, type VoiceRecorder } from './own-audio-types';
+
+// AAC in an M4A file, which both phones play and the server stores as it comes.
+const SPEECH = {
+  ...RecordingPresets.HIGH_QUALITY,
+  numberOfChannels: 1,
+  bitRate: 96_000,
+  isMeteringEnabled: true,
+};
+
+export function useVoiceRecorder(): VoiceRecorder {
+  const recorder = useAudioRecorder(SPEECH);
+  return useMemo(
+    () => ({
+      async start() {
+        if (!(await requestRecordingPermissionsAsync()).granted) return false;
+        await setAudioModeAsync({
+          allowsRecording: true,
+          playsInSilentMode: true,
+          interruptionMode: 'doNotMix',
+        });
+        // Passing the options again makes a new file for each take.
+        await recorder.prepareToRecordAsync(SPEECH);
+        recorder.record();
+        return true;
+      },
+      pause: () => recorder.pause(),
+      resume: () => recorder.record(),
+      async finish() {
+        await recorder.stop();
+        if (!recorder.uri) throw new Error('Nothing was recorded.');
+        return keepAudio(recorder.uri, 'recording.m4a');
+      },
+      level: () => levelFromDecibels(recorder.getStatus().metering ?? -Infinity),
+    }),
+    [recorder],
+  );
+}
