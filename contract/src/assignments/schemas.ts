@@ -1,9 +1,8 @@
 import { z } from 'zod';
+import { MAX_RECORDING_HOURS } from '../library/limits';
+import { LONGEST_ANSWER, LONGEST_NOTE, MOST_ITEMS_AT_ONCE } from './limits';
 
-const LONGEST_RECORDING_SEC = 4 * 60 * 60;
-export const LONGEST_NOTE = 2000;
-export const LONGEST_ANSWER = 50_000;
-export const MOST_ITEMS_AT_ONCE = 20;
+const LONGEST_RECORDING_SEC = MAX_RECORDING_HOURS * 60 * 60;
 
 const day = z.iso.date('That is not a real date.');
 const moment = z.iso.datetime({ offset: true }).transform((at) => new Date(at).toISOString());
@@ -22,7 +21,7 @@ export const utcOffsetMin = z
   .min(-12 * 60)
   .max(14 * 60);
 
-export const newAssignments = schedule.extend({
+export const NewAssignments = schedule.extend({
   clientProfileId: z.uuid(),
   contentItemIds: z
     .array(z.uuid())
@@ -30,17 +29,17 @@ export const newAssignments = schedule.extend({
     .max(MOST_ITEMS_AT_ONCE, `Assign up to ${MOST_ITEMS_AT_ONCE} items at a time.`),
   note: note.default(''),
 });
-export type NewAssignments = z.infer<typeof newAssignments>;
+export type NewAssignments = z.infer<typeof NewAssignments>;
 
-export const assignmentChange = z.object({
+export const AssignmentChange = z.object({
   note: note.optional(),
   schedule: schedule.optional(),
   paused: z.boolean().optional(),
 });
-export type AssignmentChange = z.infer<typeof assignmentChange>;
+export type AssignmentChange = z.infer<typeof AssignmentChange>;
 
 /** One sitting with a recording. Its device sends all of it again, with a higher revision, as it grows. */
-export const listen = z.object({
+export const Listen = z.object({
   id: z.uuid(),
   assignmentId: z.uuid(),
   revision: z.int32().min(0),
@@ -54,9 +53,9 @@ export const listen = z.object({
   ratingBefore: rating.default(null),
   ratingAfter: rating.default(null),
 });
-export type Listen = z.infer<typeof listen>;
+export type Listen = z.infer<typeof Listen>;
 
-export const newAnswer = z.object({
+export const NewAnswer = z.object({
   id: z.uuid(),
   assignmentId: z.uuid(),
   answeredAt: moment,
@@ -67,18 +66,18 @@ export const newAnswer = z.object({
     .min(1, 'Write a few words first.')
     .max(LONGEST_ANSWER, 'An answer can be up to 50,000 characters.'),
 });
-export type NewAnswer = z.infer<typeof newAnswer>;
+export type NewAnswer = z.infer<typeof NewAnswer>;
 
 /** One day of a repeating assignment, or the whole of a one-off. */
-const occurrence = z.object({
+const Occurrence = z.object({
   day,
   paused: z.boolean(),
   heard: z.array(range),
   completedAt: z.string().nullable(),
 });
-export type Occurrence = z.infer<typeof occurrence>;
+export type Occurrence = z.infer<typeof Occurrence>;
 
-export const assignment = z.object({
+export const Assignment = z.object({
   id: z.uuid(),
   contentItemId: z.uuid(),
   clientProfileId: z.uuid(),
@@ -98,28 +97,28 @@ export const assignment = z.object({
   response: z.string().nullable(),
   completedAt: z.string().nullable(),
   resume: z.object({ positionSec: z.int(), at: z.string() }).nullable(),
-  occurrences: z.array(occurrence),
+  occurrences: z.array(Occurrence),
 });
-export type Assignment = z.infer<typeof assignment>;
+export type Assignment = z.infer<typeof Assignment>;
 
-export const assignmentList = z.object({
+export const AssignmentList = z.object({
   /** The client's own day, which may not be the reader's. */
   today: day,
-  assignments: z.array(assignment),
+  assignments: z.array(Assignment),
   hasEarlier: z.boolean(),
 });
-export type AssignmentList = z.infer<typeof assignmentList>;
+export type AssignmentList = z.infer<typeof AssignmentList>;
 
-const answer = z.object({
+const Answer = z.object({
   id: z.uuid(),
   assignmentId: z.uuid(),
   title: z.string(),
   day,
   response: z.string(),
 });
-export type Answer = z.infer<typeof answer>;
+export type Answer = z.infer<typeof Answer>;
 
-const pastListen = z.object({
+const PastListen = z.object({
   id: z.uuid(),
   assignmentId: z.uuid(),
   title: z.string(),
@@ -130,19 +129,19 @@ const pastListen = z.object({
   ratingBefore: rating,
   ratingAfter: rating,
 });
-export type PastListen = z.infer<typeof pastListen>;
+export type PastListen = z.infer<typeof PastListen>;
 
 /** What a client did over a run of days. */
-export const progress = z.object({
+export const Progress = z.object({
   today: day,
   from: day,
   to: day,
   completion: z.object({ completed: z.int(), counted: z.int() }),
   days: z.array(z.object({ day, completed: z.int(), counted: z.int() })),
-  listens: z.array(pastListen),
-  answers: z.array(answer),
+  listens: z.array(PastListen),
+  answers: z.array(Answer),
   syncedAt: z.string().nullable(),
 });
-export type Progress = z.infer<typeof progress>;
+export type Progress = z.infer<typeof Progress>;
 
-export const answerList = z.object({ answers: z.array(answer) });
+export const AnswerList = z.object({ answers: z.array(Answer) });
