@@ -1,4 +1,5 @@
 import type { BookingStatus } from '../booking/status';
+import type { Reply } from '../reply';
 import type { IceServer, JoinRequest, Side, Signal } from './schemas';
 
 /** A place in the room. It outlives a dropped socket, so that media which still flows is left alone. */
@@ -18,25 +19,18 @@ export interface RoomState {
   seats: Record<Side, Seat | null>;
 }
 
-export interface Refusal {
-  code: string;
-  message: string;
-}
-
-export type RoomReply<Data> = { ok: true; data: Data } | { ok: false; error: Refusal };
-
-type RoomCommand = (request: { bookingId: string }, reply: (result: RoomReply<RoomState>) => void) => void;
+type RoomCommand = (request: { bookingId: string }, reply: (result: Reply<RoomState>) => void) => void;
 
 export interface CallClientEvents {
   'room:join': (
     request: JoinRequest,
-    reply: (result: RoomReply<{ room: RoomState; iceServers: IceServer[] }>) => void,
+    reply: (result: Reply<{ room: RoomState; iceServers: IceServer[] }>) => void,
   ) => void;
   'room:leave': RoomCommand;
   'room:admit': RoomCommand;
   'room:send-back': RoomCommand;
   'call:end': RoomCommand;
-  'call:signal': (signal: Signal, reply: (result: RoomReply<null>) => void) => void;
+  'call:signal': (signal: Signal, reply: (result: Reply) => void) => void;
 }
 
 export interface CallServerEvents {

@@ -1,6 +1,6 @@
+import { MINUTE, msBetween } from '../time';
 import type { Whereabouts } from './schemas';
 
-const MINUTE = 60_000;
 const STEP_MINUTES = 5;
 
 /**
@@ -8,7 +8,7 @@ const STEP_MINUTES = 5;
  * or while her last session overruns into this one, the figure follows the clock in steps of five.
  */
 export function minutesLate(practitioner: Whereabouts, start: string, now: string): number {
-  const passed = (Date.parse(now) - Date.parse(start)) / MINUTE;
+  const passed = msBetween(start, now) / MINUTE;
   const delayed = practitioner.lateMinutes > 0 || practitioner.overrunning;
   if (!delayed || passed < practitioner.lateMinutes) return practitioner.lateMinutes;
   return (Math.floor(passed / STEP_MINUTES) + 1) * STEP_MINUTES;

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { bookingStatuses } from '../booking/status';
+import { idField, instantField, lineField } from '../fields';
 
 const sideSchema = z.enum(['client', 'practitioner']);
 export type Side = z.infer<typeof sideSchema>;
-
-const time = z.string();
 
 // Keyboards and address books add full-width digits, direction marks and every kind of dash.
 const phoneSchema = z
@@ -12,14 +11,14 @@ const phoneSchema = z
   .normalize('NFKC')
   .overwrite((typed) => typed.replace(/\p{Cf}/gu, '').replace(/[\p{Pd}−]/gu, '-'))
   .trim()
-  .max(40, 'That phone number is too long')
-  .regex(/^\(?\+?(?:[\s()./-]*\d){6,17}[\s().]*$/, 'Enter a phone number, such as +44 7700 900123');
+  .max(40, 'That phone number is too long.')
+  .regex(/^\(?\+?(?:[\s()./-]*\d){6,17}[\s().]*$/, 'Enter a phone number, such as +44 7700 900123.');
 
 export const checkInSchema = z.object({
   phone: phoneSchema,
-  emergencyName: z.string().trim().min(1, 'Enter someone we can ring').max(120, 'That name is too long'),
+  emergencyName: lineField('someone to ring in an emergency'),
   emergencyPhone: phoneSchema,
-  location: z.string().trim().min(1, 'Enter where you are today').max(300, 'That address is too long'),
+  location: lineField('where you are today', 300),
   playAlertnessRecording: z.boolean(),
 });
 export type CheckIn = z.infer<typeof checkInSchema>;
@@ -44,16 +43,16 @@ export const whereaboutsSchema = z.object({
 export type Whereabouts = z.infer<typeof whereaboutsSchema>;
 
 export const roomDetailsSchema = z.object({
-  bookingId: z.uuid(),
+  bookingId: idField,
   side: sideSchema,
   status: z.enum(bookingStatuses),
-  start: time,
-  end: time,
-  endedAt: time.nullable(),
-  clientProfileId: z.uuid(),
+  start: instantField,
+  end: instantField,
+  endedAt: instantField.nullable(),
+  clientProfileId: idField,
   clientName: z.string(),
   practitionerName: z.string(),
-  missingFormIds: z.array(z.uuid()),
+  missingFormIds: z.array(idField),
   /** The client's latest answers, which may be from an earlier session. */
   checkIn: checkInSchema.nullable(),
   checkedIn: z.boolean(),
@@ -62,16 +61,16 @@ export const roomDetailsSchema = z.object({
 export type RoomDetails = z.infer<typeof roomDetailsSchema>;
 
 export const arrivalSchema = z.object({
-  bookingId: z.uuid(),
+  bookingId: idField,
   name: z.string(),
-  start: time,
+  start: instantField,
   state: z.enum(['waiting', 'fillingForms']),
   /** When a waiting client came in. */
-  since: time.nullable(),
+  since: instantField.nullable(),
 });
 export type Arrival = z.infer<typeof arrivalSchema>;
 
-export const roomRequestSchema = z.object({ bookingId: z.uuid() });
+export const roomRequestSchema = z.object({ bookingId: idField });
 
 export const joinRequestSchema = roomRequestSchema.extend({
   /** Made on the device each time that its user enters, and repeated when its socket reconnects. */

@@ -1,7 +1,7 @@
-const MINUTE = 60_000;
+import { MINUTE, msBetween } from '@hypno/contract/time';
 
 function wholeMinutes(from: string, to: string): number {
-  return Math.max(0, Math.floor((Date.parse(to) - Date.parse(from)) / MINUTE));
+  return Math.max(0, Math.floor(msBetween(from, to) / MINUTE));
 }
 
 export function describeWait(since: string, now: string): string {
@@ -15,7 +15,7 @@ export function describeSessionTime(
   end: string,
   now: string,
 ): { text: string; over: boolean } {
-  const left = Math.ceil((Date.parse(end) - Date.parse(now)) / MINUTE);
+  const left = Math.ceil(msBetween(now, end) / MINUTE);
   const remaining = left > 0 ? `${left} min left` : left === 0 ? 'time is up' : `${-left} min over`;
   return { text: `${wholeMinutes(admittedAt, now)} min · ${remaining}`, over: left <= 0 };
 }

@@ -1,6 +1,7 @@
 import { isOpen } from '@hypno/contract/booking/status';
-import type { Refusal, RoomState, Seat } from '@hypno/contract/call/events';
+import type { RoomState, Seat } from '@hypno/contract/call/events';
 import type { Side } from '@hypno/contract/call/schemas';
+import type { Problem } from '@hypno/contract/reply';
 
 /** How long a call retries before it gives up and offers Rejoin. */
 export const RETRY_MS = 30_000;
@@ -8,7 +9,7 @@ export const RETRY_MS = 30_000;
 export type Outcome =
   | { kind: 'left' | 'ended' | 'replaced' }
   | { kind: 'lost'; midSession: boolean }
-  | { kind: 'refused'; refusal: Refusal };
+  | { kind: 'refused'; refusal: Problem };
 
 /** One attempt to be in a room, from entering until its outcome. Rejoin starts another. */
 export interface CallState {
@@ -28,7 +29,7 @@ export interface CallState {
 export type CallEvent =
   | { type: 'room'; room: RoomState }
   | { type: 'flow'; link: string; flowing: boolean }
-  | { type: 'refused'; refusal: Refusal }
+  | { type: 'refused'; refusal: Problem }
   | { type: 'tick' | 'leave' | 'replaced' };
 
 export type Stage = 'entering' | 'waiting' | 'alone' | 'connecting' | 'talking' | 'reconnecting' | 'over';
