@@ -1,5 +1,4 @@
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY, MINUTE } from '../time';
 
 /** A recording started at half past midnight belongs to the evening before. */
 export const DAY_TURNS_AT_HOUR = 4;
@@ -10,15 +9,15 @@ function toDay(epochMs: number): string {
 
 /** The day that a moment belongs to, on a clock that is `utcOffsetMin` ahead of UTC. */
 export function listeningDay(at: string, utcOffsetMin: number): string {
-  return toDay(Date.parse(at) + (utcOffsetMin - DAY_TURNS_AT_HOUR * 60) * MINUTE_MS);
+  return toDay(Date.parse(at) + (utcOffsetMin - DAY_TURNS_AT_HOUR * 60) * MINUTE);
 }
 
 export function shiftDay(day: string, days: number): string {
-  return toDay(Date.parse(day) + days * DAY_MS);
+  return toDay(Date.parse(day) + days * DAY);
 }
 
 export function daysBetween(first: string, last: string): number {
-  return (Date.parse(last) - Date.parse(first)) / DAY_MS;
+  return (Date.parse(last) - Date.parse(first)) / DAY;
 }
 
 /** 1 is Monday and 7 is Sunday. */

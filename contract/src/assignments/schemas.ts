@@ -1,11 +1,11 @@
 import { z } from 'zod';
+import { dayField as day, idField, instantField, longTextField } from '../fields';
 import { MAX_RECORDING_HOURS } from '../library/limits';
-import { LONGEST_ANSWER, LONGEST_NOTE, MOST_ITEMS_AT_ONCE } from './limits';
+import { LONGEST_NOTE, MOST_ITEMS_AT_ONCE } from './limits';
 
 const LONGEST_RECORDING_SEC = MAX_RECORDING_HOURS * 60 * 60;
 
-const day = z.iso.date('That is not a real date.');
-const moment = z.iso.datetime({ offset: true }).transform((at) => new Date(at).toISOString());
+const moment = instantField.transform((at) => new Date(at).toISOString());
 const second = z
   .int()
   .min(0)
@@ -21,27 +21,27 @@ export const utcOffsetMin = z
   .min(-12 * 60)
   .max(14 * 60);
 
-export const NewAssignments = schedule.extend({
-  clientProfileId: z.uuid(),
+export const newAssignmentsSchema = schedule.extend({
+  clientProfileId: idField,
   contentItemIds: z
-    .array(z.uuid())
+    .array(idField)
     .min(1, 'Choose something to assign.')
     .max(MOST_ITEMS_AT_ONCE, `Assign up to ${MOST_ITEMS_AT_ONCE} items at a time.`),
   note: note.default(''),
 });
-export type NewAssignments = z.infer<typeof NewAssignments>;
+export type NewAssignments = z.infer<typeof newAssignmentsSchema>;
 
-export const AssignmentChange = z.object({
+export const assignmentChangeSchema = z.object({
   note: note.optional(),
   schedule: schedule.optional(),
   paused: z.boolean().optional(),
 });
-export type AssignmentChange = z.infer<typeof AssignmentChange>;
+export type AssignmentChange = z.infer<typeof assignmentChangeSchema>;
 
 /** One sitting with a recording. Its device sends all of it again, with a higher revision, as it grows. */
-export const Listen = z.object({
-  id: z.uuid(),
-  assignmentId: z.uuid(),
+export const listenSchema = z.object({
+  id: idField,
+  assignmentId: idField,
   revision: z.int32().min(0),
   startedAt: moment,
   utcOffsetMin,
@@ -53,35 +53,31 @@ export const Listen = z.object({
   ratingBefore: rating.default(null),
   ratingAfter: rating.default(null),
 });
-export type Listen = z.infer<typeof Listen>;
+export type Listen = z.infer<typeof listenSchema>;
 
-export const NewAnswer = z.object({
-  id: z.uuid(),
-  assignmentId: z.uuid(),
+export const newAnswerSchema = z.object({
+  id: idField,
+  assignmentId: idField,
   answeredAt: moment,
   utcOffsetMin,
-  response: z
-    .string()
-    .trim()
-    .min(1, 'Write a few words first.')
-    .max(LONGEST_ANSWER, 'An answer can be up to 50,000 characters.'),
+  response: longTextField.trim().min(1, 'Write a few words first.'),
 });
-export type NewAnswer = z.infer<typeof NewAnswer>;
+export type NewAnswer = z.infer<typeof newAnswerSchema>;
 
 /** One day of a repeating assignment, or the whole of a one-off. */
-const Occurrence = z.object({
+const occurrenceSchema = z.object({
   day,
   paused: z.boolean(),
   heard: z.array(range),
   completedAt: z.string().nullable(),
 });
-export type Occurrence = z.infer<typeof Occurrence>;
+export type Occurrence = z.infer<typeof occurrenceSchema>;
 
-export const Assignment = z.object({
-  id: z.uuid(),
-  contentItemId: z.uuid(),
-  clientProfileId: z.uuid(),
-  assignedBy: z.uuid(),
+export const assignmentSchema = z.object({
+  id: idField,
+  contentItemId: idField,
+  clientProfileId: idField,
+  assignedBy: idField,
   kind: z.enum(['recording', 'activity']),
   title: z.string(),
   mediaKey: z.string().nullable(),
@@ -97,30 +93,30 @@ export const Assignment = z.object({
   response: z.string().nullable(),
   completedAt: z.string().nullable(),
   resume: z.object({ positionSec: z.int(), at: z.string() }).nullable(),
-  occurrences: z.array(Occurrence),
+  occurrences: z.array(occurrenceSchema),
 });
-export type Assignment = z.infer<typeof Assignment>;
+export type Assignment = z.infer<typeof assignmentSchema>;
 
-export const AssignmentList = z.object({
+export const assignmentListSchema = z.object({
   /** The client's own day, which may not be the reader's. */
   today: day,
-  assignments: z.array(Assignment),
+  assignments: z.array(assignmentSchema),
   hasEarlier: z.boolean(),
 });
-export type AssignmentList = z.infer<typeof AssignmentList>;
+export type AssignmentList = z.infer<typeof assignmentListSchema>;
 
-const Answer = z.object({
-  id: z.uuid(),
-  assignmentId: z.uuid(),
+const answerSchema = z.object({
+  id: idField,
+  assignmentId: idField,
   title: z.string(),
   day,
   response: z.string(),
 });
-export type Answer = z.infer<typeof Answer>;
+export type Answer = z.infer<typeof answerSchema>;
 
-const PastListen = z.object({
-  id: z.uuid(),
-  assignmentId: z.uuid(),
+const pastListenSchema = z.object({
+  id: idField,
+  assignmentId: idField,
   title: z.string(),
   durationSec: z.int(),
   day,
@@ -129,19 +125,19 @@ const PastListen = z.object({
   ratingBefore: rating,
   ratingAfter: rating,
 });
-export type PastListen = z.infer<typeof PastListen>;
+export type PastListen = z.infer<typeof pastListenSchema>;
 
 /** What a client did over a run of days. */
-export const Progress = z.object({
+export const progressSchema = z.object({
   today: day,
   from: day,
   to: day,
   completion: z.object({ completed: z.int(), counted: z.int() }),
   days: z.array(z.object({ day, completed: z.int(), counted: z.int() })),
-  listens: z.array(PastListen),
-  answers: z.array(Answer),
+  listens: z.array(pastListenSchema),
+  answers: z.array(answerSchema),
   syncedAt: z.string().nullable(),
 });
-export type Progress = z.infer<typeof Progress>;
+export type Progress = z.infer<typeof progressSchema>;
 
-export const AnswerList = z.object({ answers: z.array(Answer) });
+export const answerListSchema = z.object({ answers: z.array(answerSchema) });

@@ -25,7 +25,7 @@ function placeRepeat(assignment: Assignment, today: string): Placing {
     return { section: 'today', done: false, standing: `Day ${dayNumber} of ${asked}` };
   }
   const next = assignment.occurrences.find(({ day }) => day > today);
-  if (next) return { section: 'upcoming', done: false, standing: `Next ${nameDay(next.day, today)}` };
+  if (next) return { section: 'upcoming', done: false, standing: `Next due ${nameDay(next.day, today)}` };
   return placeFinishedRepeat(assignment);
 }
 

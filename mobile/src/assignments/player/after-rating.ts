@@ -2,9 +2,9 @@ import { listeningDay } from '@hypno/contract/assignments/days';
 import { dayOfListen } from '@hypno/contract/assignments/listens';
 import { isHeardEnough } from '@hypno/contract/assignments/ranges';
 import type { Assignment, Listen } from '@hypno/contract/assignments/schemas';
+import { HOUR, msBetween } from '@hypno/contract/time';
 
-const HOUR_MS = 60 * 60 * 1000;
-const SHORTEST_SLEEP_MS = 3 * HOUR_MS;
+const SHORTEST_SLEEP_MS = 3 * HOUR;
 
 /**
  * Whether to ask how a listen left them. A sleep recording waits until morning: the day has turned and some
@@ -17,8 +17,8 @@ export function wantsAfterRating(
 ): boolean {
   if (listen.ratingAfter !== null || durationSec === null) return false;
   if (listen.positionSec < durationSec && !isHeardEnough(listen.ranges, durationSec)) return false;
-  const sinceMs = Date.parse(now) - Date.parse(listen.lastHeardAt);
-  if (!endsAsleep) return sinceMs < 3 * HOUR_MS;
+  const sinceMs = msBetween(listen.lastHeardAt, now);
+  if (!endsAsleep) return sinceMs < 3 * HOUR;
   const isMorning = listeningDay(now, listen.utcOffsetMin) > dayOfListen(listen);
-  return isMorning && sinceMs >= SHORTEST_SLEEP_MS && sinceMs < 24 * HOUR_MS;
+  return isMorning && sinceMs >= SHORTEST_SLEEP_MS && sinceMs < 24 * HOUR;
 }

@@ -1,6 +1,7 @@
 import type { Assignment } from '@hypno/contract/assignments/schemas';
+import { HOUR } from '@hypno/contract/time';
 
-export const AWAY_MS = 60 * 60 * 1000;
+export const AWAY_MS = HOUR;
 const NOT_WORTH_RESUMING_SEC = 5;
 
 export interface ResumePoint {
