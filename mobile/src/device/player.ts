@@ -9,7 +9,7 @@ import { LOCK_SCREEN_LABEL, type AudioRequest, type AudioStatus, type OpenAudio 
 
 let player: AudioPlayer | undefined;
 let onLockScreen = false;
-let detachCurrent: (() => void) | undefined;
+let current: { detach: () => void; close: () => void } | undefined;
 
 async function beginPlayback(native: AudioPlayer, isStillWanted: () => boolean): Promise<void> {
   // A call or a recording replaces the audio session, so the whole mode is set again each time.
@@ -45,7 +45,7 @@ function stateOf(status: NativeStatus): AudioStatus['state'] {
 
 /** Loads audio into the app's one player, closing whatever was there. */
 export function openAudio({ uri, startSec = 0, autoplay, onStatus }: AudioRequest): OpenAudio {
-  detachCurrent?.();
+  current?.detach();
   const native = (player ??= createAudioPlayer(null, { keepAudioSessionActive: true, updateInterval: 500 }));
   let stage: 'loading' | 'seeking' | 'ready' | 'closed' = 'loading';
   let wantsToPlay = autoplay;
@@ -60,7 +60,7 @@ export function openAudio({ uri, startSec = 0, autoplay, onStatus }: AudioReques
   async function moveToStart(): Promise<void> {
     stage = 'seeking';
     if (positionSec > 0) await native.seekTo(positionSec, 0, 0);
-    if (detachCurrent !== detach) return;
+    if (current?.detach !== detach) return;
     stage = 'ready';
     if (wantsToPlay) audio.play();
     else report('paused');
@@ -78,7 +78,7 @@ export function openAudio({ uri, startSec = 0, autoplay, onStatus }: AudioReques
 
   function detach(): void {
     stage = 'closed';
-    detachCurrent = undefined;
+    current = undefined;
     subscription.remove();
     native.pause();
     report('closed');
@@ -105,8 +105,13 @@ export function openAudio({ uri, startSec = 0, autoplay, onStatus }: AudioReques
       disarmLockScreen(native);
     },
   };
-  detachCurrent = detach;
+  current = { detach, close: audio.close };
   native.replace({ uri });
   if (autoplay) report('loading');
   return audio;
+}
+
+/** Closes whatever audio is open, for when the microphone is about to be used. */
+export function releasePlayer(): void {
+  current?.close();
 }

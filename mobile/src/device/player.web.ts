@@ -79,3 +79,7 @@ export function openAudio({ uri, startSec = 0, autoplay, onStatus }: AudioReques
   if (autoplay) audio.play();
   return audio;
 }
+
+export function releasePlayer(): void {
+  current?.close();
+}
