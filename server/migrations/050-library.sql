@@ -7,10 +7,11 @@ create table content_items (
   kind content_kind not null,
   title text not null,
   media_key text,
-  duration_sec integer,
+  duration_ms integer check (duration_ms > 0),
+  duration_sec integer generated always as ((duration_ms + 500) / 1000) stored,
   prompt text,
   ending recording_ending,
-  returns_to_alertness boolean not null default false,
+  return_to_alertness boolean not null default false,
   -- Set on a personal recording, which is a clinical record.
   client_profile_id uuid,
   practitioner_id uuid references users,
@@ -21,12 +22,15 @@ create table content_items (
   foreign key (practice_id, client_profile_id) references client_profiles (practice_id, id) on delete cascade
 );
 create index on content_items (media_key);
+create index on content_items (practice_id, client_profile_id);
+create unique index one_return_to_alertness on content_items (practice_id) where return_to_alertness;
 call protect_practice_table('content_items');
 create policy staff_library on content_items using (
   client_profile_id is null and ((select scope_practitioner()) is not null or (select scope_is_admin())));
 create policy personal_recordings on content_items using (
   client_profile_id is not null and (
     practitioner_id = (select scope_practitioner()) or client_profile_id = any ((select scope_histories())::uuid[])));
+create policy members_hear_return on content_items for select using (return_to_alertness);
 
 create policy library_files on media for select
   using (exists (select from content_items where media_key = media.key));

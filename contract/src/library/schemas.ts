@@ -1,13 +1,14 @@
 import { z } from 'zod';
-import { MAX_PROMPT_LENGTH, MAX_TITLE_LENGTH } from './limits';
+import { idField, instantField, lineField } from '../fields';
+import { MAX_PROMPT_LENGTH } from './limits';
 
 /** Whether a recording brings the listener back to alertness or leaves them to sleep. */
-export const Ending = z.enum(['awake', 'asleep'], 'Choose whether the recording ends awake or asleep.');
-export type Ending = z.infer<typeof Ending>;
+export const endingSchema = z.enum(['awake', 'asleep'], 'Choose whether the recording ends awake or asleep.');
+export type Ending = z.infer<typeof endingSchema>;
 
-export const ContentItem = z.object({
-  id: z.uuid(),
-  practiceId: z.uuid(),
+export const contentItemSchema = z.object({
+  id: idField,
+  practiceId: idField,
   kind: z.enum(['recording', 'activity']),
   title: z.string(),
   /** Ends in .mp3 or .m4a, since iOS picks its decoder by the extension. */
@@ -16,53 +17,44 @@ export const ContentItem = z.object({
   durationSec: z.int().nullable(),
   durationMs: z.int().nullable(),
   prompt: z.string().nullable(),
-  ending: Ending.nullable(),
+  ending: endingSchema.nullable(),
   /** Played on the client's device when a call drops. A practice has at most one. */
   returnToAlertness: z.boolean(),
   /** Set on a personal recording, which only that client and their practitioner can reach. */
-  clientProfileId: z.uuid().nullable(),
-  archivedAt: z.string().nullable(),
-  createdAt: z.string(),
+  clientProfileId: idField.nullable(),
+  archivedAt: instantField.nullable(),
+  createdAt: instantField,
 });
-export type ContentItem = z.infer<typeof ContentItem>;
+export type ContentItem = z.infer<typeof contentItemSchema>;
 
-const title = z
-  .string('Give it a title.')
-  .trim()
-  .min(1, 'Give it a title.')
-  .max(MAX_TITLE_LENGTH, `Keep the title to ${MAX_TITLE_LENGTH} characters.`);
-
-const prompt = z
-  .string('Write what the client is asked to do.')
-  .trim()
-  .min(1, 'Write what the client is asked to do.')
-  .max(MAX_PROMPT_LENGTH, `Keep the prompt to ${MAX_PROMPT_LENGTH.toLocaleString('en')} characters.`);
+const title = lineField('a title');
+const prompt = lineField('what the client is asked to do', MAX_PROMPT_LENGTH);
 
 /** The text parts of a recording's upload. */
-export const RecordingFields = z.object({
+export const recordingFieldsSchema = z.object({
   /** Made on the device, so that sending an upload again stores it once. */
-  id: z.uuid().optional(),
+  id: idField.optional(),
   title,
-  ending: Ending.default('awake'),
+  ending: endingSchema.default('awake'),
   returnToAlertness: z.stringbool().default(false),
-  clientProfileId: z.uuid().optional(),
+  clientProfileId: idField.optional(),
   /** The library recording that this one takes over from. It is archived, and its assignments keep it. */
-  replacesId: z.uuid().optional(),
+  replacesId: idField.optional(),
 });
-export type RecordingFields = z.infer<typeof RecordingFields>;
+export type RecordingFields = z.infer<typeof recordingFieldsSchema>;
 
-export const ActivityInput = z.object({ title, prompt });
-export type ActivityInput = z.infer<typeof ActivityInput>;
+export const activitySchema = z.object({ title, prompt });
+export type ActivityInput = z.infer<typeof activitySchema>;
 
-export const ContentItemChange = z
-  .object({ title, prompt, ending: Ending, returnToAlertness: z.boolean(), archived: z.boolean() })
+export const contentChangesSchema = z
+  .object({ title, prompt, ending: endingSchema, returnToAlertness: z.boolean(), archived: z.boolean() })
   .partial();
-export type ContentItemChange = z.infer<typeof ContentItemChange>;
+export type ContentChanges = z.infer<typeof contentChangesSchema>;
 
-export const LibraryQuery = z.object({
+export const libraryQuerySchema = z.object({
   /** Adds this client's personal recordings. */
-  clientProfileId: z.uuid().optional(),
+  clientProfileId: idField.optional(),
   archived: z.stringbool().default(false),
 });
 
-export const Library = z.object({ items: z.array(ContentItem) });
+export const librarySchema = z.object({ items: z.array(contentItemSchema) });
