@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { dayField, idField } from '../fields';
 
 /** "09:00" in practice time. "9:00" means the same, and "24:00" is the end of the day. */
 const clockTime = z
@@ -6,8 +7,6 @@ const clockTime = z
   .trim()
   .overwrite((time) => time.padStart(5, '0'))
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Enter a time like 09:00.');
-
-const calendarDate = z.iso.date('Enter a real date.');
 
 export const weeklyHoursSchema = z
   .object({ weekday: z.int().min(1).max(7), from: clockTime, to: clockTime })
@@ -20,13 +19,13 @@ export const workingHoursSchema = z.object({
 });
 
 /** An admin names a practitioner. Without one, the hours are the caller's own. */
-export const whoseHoursSchema = z.object({ practitionerId: z.uuid().optional() });
+export const whoseHoursSchema = z.object({ practitionerId: idField.optional() });
 
 /** From `from` on the first date to `to` on the last, in practice time: whole days unless times are given. */
 export const newTimeOffSchema = z
   .object({
-    firstDate: calendarDate,
-    lastDate: calendarDate,
+    firstDate: dayField,
+    lastDate: dayField,
     from: clockTime.default('00:00'),
     to: clockTime.default('24:00'),
   })

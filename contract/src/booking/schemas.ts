@@ -1,7 +1,6 @@
 import { z } from 'zod';
+import { dayField, idField, instantField } from '../fields';
 import { bookingStatuses } from './status';
-
-const instant = z.iso.datetime({ offset: true, error: 'Give the time in ISO 8601, with its zone.' });
 
 export const cancelReasons = ['client', 'practice', 'hold_ended', 'payment_declined'] as const;
 export type CancelReason = (typeof cancelReasons)[number];
@@ -52,24 +51,24 @@ export const bookingSchema = agreementSchema.extend({
 });
 export type Booking = z.infer<typeof bookingSchema>;
 
-export const slotsQuerySchema = z.object({ serviceId: z.uuid(), clientProfileId: z.uuid() });
+export const slotsQuerySchema = z.object({ serviceId: idField, clientProfileId: idField });
 
 export const slotSchema = z.object({ start: z.string(), end: z.string(), practiceOffsetMin: z.number() });
 export type Slot = z.infer<typeof slotSchema>;
 export const slotsSchema = z.object({ slots: z.array(slotSchema) });
 
 export const newBookingSchema = slotsQuerySchema.extend({
-  start: instant,
+  start: instantField,
   termsAccepted: z.literal(true, 'Accept the cancellation terms to book.'),
   /** Made on the device, so that a repeated request gives the same booking. */
-  id: z.uuid().optional(),
+  id: idField.optional(),
   useCredit: z.boolean().optional(),
   /** What the client was shown. The booking is refused if any of it has changed since. */
   agreed: agreementSchema.optional(),
 });
 export type NewBooking = z.infer<typeof newBookingSchema>;
 
-export const moveSchema = z.object({ start: instant });
+export const moveSchema = z.object({ start: instantField });
 
 export const cancellationPreviewSchema = z.object({
   late: z.boolean(),
@@ -89,17 +88,17 @@ export const pageSchema = z.object({
 /** Oldest first, except for `past`. `from` and `to` are dates in practice time, both included. */
 export const bookingsQuerySchema = pageSchema.extend({
   when: z.enum(['upcoming', 'past']).optional(),
-  clientProfileId: z.uuid().optional(),
-  practitionerId: z.uuid().optional(),
-  from: z.iso.date().optional(),
-  to: z.iso.date().optional(),
+  clientProfileId: idField.optional(),
+  practitionerId: idField.optional(),
+  from: dayField.optional(),
+  to: dayField.optional(),
 });
 export const bookingsPageSchema = z.object({
   bookings: z.array(bookingSchema),
   nextOffset: z.number().nullable(),
 });
 
-export const newSuggestionSchema = z.object({ serviceId: z.uuid(), start: instant });
+export const newSuggestionSchema = z.object({ serviceId: idField, start: instantField });
 
 export const suggestionSchema = slotSchema.extend({ serviceId: z.string(), serviceName: z.string() });
 export type Suggestion = z.infer<typeof suggestionSchema>;

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { lineField } from '../fields';
 import { amountSchema } from '../payments/amount';
 
 const fields = z.object({
-  name: z.string().trim().min(1, 'Give the service a name.').max(120, 'Use at most 120 characters.'),
+  name: lineField('a name for the service', 120),
   durationMin: z
     .int('Enter the length in whole minutes.')
     .min(5, 'A session lasts at least 5 minutes.')

@@ -1,3 +1,5 @@
+import { DAY, MINUTE } from '../time';
+
 export const SLOT_STEP_MIN = 30;
 export const BOOKING_HORIZON_DAYS = 60;
 export const HOLD_MIN = 10;
@@ -36,12 +38,12 @@ export function availableWindows(hours: Span[], timeOff: Span[]): Span[] {
 /** Slots start at each window's start and step by half an hour. `windows` comes from availableWindows. */
 export function freeSlots(windows: Span[], busy: Span[], durationMin: number, now: number): Span[] {
   const taken = joined(busy);
-  const length = durationMin * 60_000;
-  const horizon = now + BOOKING_HORIZON_DAYS * 86_400_000;
+  const length = durationMin * MINUTE;
+  const horizon = now + BOOKING_HORIZON_DAYS * DAY;
   const slots: Span[] = [];
   let next = 0;
   for (const window of windows) {
-    for (let start = window.start; start + length <= window.end; start += SLOT_STEP_MIN * 60_000) {
+    for (let start = window.start; start + length <= window.end; start += SLOT_STEP_MIN * MINUTE) {
       while ((taken[next]?.end ?? Infinity) <= start) next += 1;
       const isFree = (taken[next]?.start ?? Infinity) >= start + length;
       if (isFree && start > now && start <= horizon) slots.push({ start, end: start + length });

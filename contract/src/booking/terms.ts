@@ -1,3 +1,5 @@
+import { HOUR, msBetween, shift } from '../time';
+
 export interface CancellationTerms {
   cancellationHours: number;
   lateCancelRefundPct: number;
@@ -5,20 +7,17 @@ export interface CancellationTerms {
 
 export const BALANCE_DUE_HOURS = 24;
 
-const hoursBefore = (start: string, hours: number): string =>
-  new Date(Date.parse(start) - hours * 3_600_000).toISOString();
-
 /** The last moment at which a client can cancel for a full refund, or move the session. */
 export function cancellationCutoff(start: string, terms: CancellationTerms): string {
-  return hoursBefore(start, terms.cancellationHours);
+  return shift(start, -terms.cancellationHours * HOUR);
 }
 
 export function isPastCutoff(start: string, terms: CancellationTerms, now: string): boolean {
-  return Date.parse(now) > Date.parse(cancellationCutoff(start, terms));
+  return msBetween(cancellationCutoff(start, terms), now) > 0;
 }
 
 export function balanceDueAt(start: string): string {
-  return hoursBefore(start, BALANCE_DUE_HOURS);
+  return shift(start, -BALANCE_DUE_HOURS * HOUR);
 }
 
 function noticeInWords(hours: number): string {

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { lineField } from '../fields';
 import { amountSchema } from './amount';
 
 export const newPackageSchema = z.object({
-  name: z.string().trim().min(1, 'Give the package a name.').max(120, 'Use at most 120 characters.'),
+  name: lineField('a name for the package', 120),
   sessions: z
     .int('Enter a whole number of sessions.')
     .min(1, 'A package has at least one session.')

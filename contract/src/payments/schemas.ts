@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageSchema } from '../booking/schemas';
+import { idField } from '../fields';
 
 export const paymentKinds = ['deposit', 'full', 'balance', 'package', 'refund'] as const;
 export const paymentStatuses = ['pending', 'succeeded', 'failed', 'refunded'] as const;
@@ -30,11 +31,11 @@ export type Payment = z.infer<typeof paymentSchema>;
 /** Names what is being paid for. The server decides the amount. */
 export const paymentIntentSchema = z
   .object({
-    bookingId: z.uuid().optional(),
+    bookingId: idField.optional(),
     /** For a booking. Without it: the deposit if there is one, else the price; once confirmed, the balance. */
     kind: z.enum(['deposit', 'full', 'balance', 'package']).optional(),
-    packageId: z.uuid().optional(),
-    clientProfileId: z.uuid().optional(),
+    packageId: idField.optional(),
+    clientProfileId: idField.optional(),
     /** A test payment then waits for a choice on its sheet, instead of succeeding by itself. */
     waitForSheet: z.boolean().optional(),
   })
@@ -51,16 +52,12 @@ export type StartedPayment = z.infer<typeof startedPaymentSchema>;
 /** Newest first. `needsAction` keeps claims to check and refunds to send. */
 export const paymentsQuerySchema = pageSchema.extend({
   needsAction: z.enum(['true', 'false']).optional(),
-  bookingId: z.uuid().optional(),
-  clientProfileId: z.uuid().optional(),
+  bookingId: idField.optional(),
+  clientProfileId: idField.optional(),
   /** Part of a reference or of a client's name. */
   search: z.string().trim().max(100).optional(),
 });
 export const paymentsPageSchema = z.object({
   payments: z.array(paymentSchema),
   nextOffset: z.number().nullable(),
-});
-
-export const paymentInstructionsSchema = z.object({
-  instructions: z.string().trim().max(2000, 'Use at most 2,000 characters.'),
 });
