@@ -61,3 +61,7 @@ export const paymentsPageSchema = z.object({
   payments: z.array(paymentSchema),
   nextOffset: z.number().nullable(),
 });
+
+export const paymentInstructionsSchema = z.object({
+  instructions: z.string().trim().max(2000, 'Use at most 2,000 characters.'),
+});
