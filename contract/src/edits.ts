@@ -19,8 +19,6 @@ export type EditOutcome<Stored> =
   /** The edit was written without sight of the stored texts, if there are any, and goes beside them. */
   | { kind: 'add' };
 
-export const MAX_TEXT_LENGTH = 50_000;
-
 /** The version of the next save. `editorId` is random, and new each time an editor opens. */
 export function nextVersion(version: TextVersion, editorId: string): TextVersion {
   return { ...version, [editorId]: (version[editorId] ?? 0) + 1 };

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { MAX_TEXT_LENGTH } from '../edits';
+import { idField, lineField, longTextField } from '../fields';
 import { MAX_FIELD_OPTIONS, MAX_FORM_FIELDS, MAX_LABEL_LENGTH, MAX_PDF_PAGES } from './limits';
 
 const label = z.string().trim().max(MAX_LABEL_LENGTH, 'Keep each label and choice to 2,000 characters.');
 
-export const FormField = z.object({
+export const formFieldSchema = z.object({
   key: z.string().min(1).max(MAX_LABEL_LENGTH),
   label,
   type: z.enum(['text', 'date', 'checkbox', 'choice', 'signature']),
@@ -19,61 +19,59 @@ export const FormField = z.object({
   /** The practitioner sees this answer before the others. */
   flagged: z.boolean().optional(),
 });
-export type FormField = z.infer<typeof FormField>;
+export type FormField = z.infer<typeof formFieldSchema>;
 
-export const FormRequirement = z.enum(['once', 'every_booking', 'optional']);
-export type FormRequirement = z.infer<typeof FormRequirement>;
+export const formRequirementSchema = z.enum(['once', 'every_booking', 'optional']);
+export type FormRequirement = z.infer<typeof formRequirementSchema>;
 
-export const NewFormTemplate = z.object({
-  title: z
-    .string('Give the form a title.')
-    .trim()
-    .min(1, 'Give the form a title.')
-    .max(200, 'Keep the title to 200 characters.'),
+export const newFormTemplateSchema = z.object({
+  title: lineField('a title'),
 });
 
 /** A draft may be unfinished, so that it can save itself. `publishingProblem` says what it still lacks. */
-export const FormTemplateChange = NewFormTemplate.extend({
-  /** What the client reads above the fields: for a consent with no PDF, its wording. */
-  introduction: z.string().max(MAX_TEXT_LENGTH, 'Keep the introduction to 50,000 characters.'),
-  requirement: FormRequirement,
-  fields: z
-    .array(FormField)
-    .max(MAX_FORM_FIELDS, 'A form can have up to 1,000 fields.')
-    .refine(
-      (fields) => new Set(fields.map(({ key }) => key)).size === fields.length,
-      'Two fields have the same key.',
-    ),
-  archived: z.boolean(),
-}).partial();
-export type FormTemplateChange = z.infer<typeof FormTemplateChange>;
+export const formTemplateChangeSchema = newFormTemplateSchema
+  .extend({
+    /** What the client reads above the fields: for a consent with no PDF, its wording. */
+    introduction: longTextField,
+    requirement: formRequirementSchema,
+    fields: z
+      .array(formFieldSchema)
+      .max(MAX_FORM_FIELDS, 'A form can have up to 1,000 fields.')
+      .refine(
+        (fields) => new Set(fields.map(({ key }) => key)).size === fields.length,
+        'Two fields have the same key.',
+      ),
+    archived: z.boolean(),
+  })
+  .partial();
+export type FormTemplateChange = z.infer<typeof formTemplateChangeSchema>;
 
-export const FormPublication = z.object({
+export const formPublicationSchema = z.object({
   /** Whether clients who signed an earlier version must sign this one. */
   signAgain: z.boolean().default(false),
 });
 
 /** One published version, as a client is shown it. */
-export const FormVersion = z.object({
-  templateId: z.uuid(),
+export const formVersionSchema = z.object({
+  templateId: idField,
   version: z.int(),
   title: z.string(),
   introduction: z.string(),
   sourcePdfKey: z.string().nullable(),
   pageCount: z.int().nullable(),
-  fields: z.array(FormField),
+  fields: z.array(formFieldSchema),
 });
-export type FormVersion = z.infer<typeof FormVersion>;
+export type FormVersion = z.infer<typeof formVersionSchema>;
 
 /** The draft that an admin works on. Clients see it once it is published. */
-export const FormTemplate = FormVersion.omit({ templateId: true, version: true }).extend({
-  id: z.uuid(),
-  practiceId: z.uuid(),
-  requirement: FormRequirement,
+export const formTemplateSchema = formVersionSchema.omit({ templateId: true, version: true }).extend({
+  id: idField,
+  practiceId: idField,
+  requirement: formRequirementSchema,
   requiredBeforeSession: z.boolean(),
   publishedVersion: z.int().nullable(),
   hasUnpublishedChanges: z.boolean(),
   archivedAt: z.string().nullable(),
   updatedAt: z.string(),
 });
-export type FormTemplate = z.infer<typeof FormTemplate>;
+export type FormTemplate = z.infer<typeof formTemplateSchema>;

@@ -1,8 +1,9 @@
+import type { Reply } from '../reply';
 import type { MessagePlace, NewMessage } from './schemas';
 
 export interface MessageClientEvents {
-  'message:send': (message: NewMessage, acknowledge: (reply: unknown) => void) => void;
-  'message:read': (upTo: MessagePlace, acknowledge: (reply: unknown) => void) => void;
+  'message:send': (message: NewMessage, acknowledge: (reply: Reply) => void) => void;
+  'message:read': (upTo: MessagePlace, acknowledge: (reply: Reply) => void) => void;
 }
 
 /** These carry no text: between servers, a large event passes through the database unencrypted. */

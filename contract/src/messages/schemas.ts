@@ -1,22 +1,23 @@
 import { z } from 'zod';
+import { idField } from '../fields';
 import { MAX_MESSAGE_LENGTH, messageLength } from './limits';
 
-export const SentMessage = z.object({
-  id: z.uuid(),
-  conversationId: z.uuid(),
+export const sentMessageSchema = z.object({
+  id: idField,
+  conversationId: idField,
   /** Its place in the conversation, counting from 1. */
   position: z.int(),
-  senderUserId: z.uuid(),
+  senderUserId: idField,
   body: z.string(),
   sentAt: z.string(),
   readAt: z.string().nullable(),
 });
-export type SentMessage = z.infer<typeof SentMessage>;
+export type SentMessage = z.infer<typeof sentMessageSchema>;
 
-export const NewMessage = z.object({
+export const newMessageSchema = z.object({
   /** Made on the device, so that sending it twice stores it once. */
-  id: z.uuid(),
-  conversationId: z.uuid(),
+  id: idField,
+  conversationId: idField,
   body: z
     .string()
     .refine((body) => body.trim() !== '', 'Write a message first.')
@@ -25,16 +26,16 @@ export const NewMessage = z.object({
       'A message can have up to 4,000 characters.',
     ),
 });
-export type NewMessage = z.infer<typeof NewMessage>;
+export type NewMessage = z.infer<typeof newMessageSchema>;
 
-export const MessagePlace = z.object({ conversationId: z.uuid(), position: z.int32().positive() });
-export type MessagePlace = z.infer<typeof MessagePlace>;
+export const messagePlaceSchema = z.object({ conversationId: idField, position: z.int32().positive() });
+export type MessagePlace = z.infer<typeof messagePlaceSchema>;
 
-export const Conversation = z.object({
-  id: z.uuid(),
-  clientProfileId: z.uuid(),
+export const conversationSchema = z.object({
+  id: idField,
+  clientProfileId: idField,
   /** The practitioner to a client, and the client to a practitioner. */
-  partnerId: z.uuid(),
+  partnerId: idField,
   partnerName: z.string(),
   /** For a child's conversation: the child to the guardian, and the guardian to the practitioner. */
   aside: z.string().nullable(),
@@ -43,4 +44,4 @@ export const Conversation = z.object({
   unread: z.int(),
   lastMessage: z.object({ preview: z.string(), sentAt: z.string(), mine: z.boolean() }).nullable(),
 });
-export type Conversation = z.infer<typeof Conversation>;
+export type Conversation = z.infer<typeof conversationSchema>;
