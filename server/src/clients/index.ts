@@ -1,0 +1,5 @@
+import type { Feature } from '../platform/feature';
+import { acceptanceRoutes } from './acceptance';
+import { invitationRoutes } from './invitations';
+
+export const clientsFeature: Feature = { routes: [invitationRoutes, acceptanceRoutes] };

@@ -1,0 +1,4 @@
+import type { Feature } from '../platform/feature';
+import { mediaRoutes } from './routes';
+
+export const mediaFeature: Feature = { routes: [mediaRoutes] };
