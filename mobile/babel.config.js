@@ -1,0 +1,4 @@
+module.exports = (babel) => {
+  babel.cache(true);
+  return { presets: ['babel-preset-expo'] };
+};

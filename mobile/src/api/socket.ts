@@ -1,0 +1,51 @@
+import type { MessageClientEvents, MessageServerEvents } from '@hypno/contract/messages/events';
+import type { Reply } from '@hypno/contract/reply';
+import { SECOND } from '@hypno/contract/time';
+import type { Topic } from '@hypno/contract/topics';
+import { useEffect, useEffectEvent } from 'react';
+import { io, type Socket } from 'socket.io-client';
+import { serverUrl } from '@/device/server-url';
+import { ApiError, unreachable } from './errors';
+
+type ServerEvents = MessageServerEvents & { changed: (change: { topic: Topic }) => void };
+type ClientEvents = MessageClientEvents;
+type Acknowledged<Event extends keyof ClientEvents> =
+  Parameters<Parameters<ClientEvents[Event]>[1]>[0] extends Reply<infer Data> ? Data : never;
+
+const ACKNOWLEDGE_WITHIN = 10 * SECOND;
+
+/** The app's socket for live updates and messages. Its listeners outlast sign-ins. A call opens its own. */
+export const socket: Socket<ServerEvents, ClientEvents> = io(serverUrl, {
+  transports: ['websocket'],
+  forceNew: true,
+  autoConnect: false,
+  reconnectionDelay: 500,
+  reconnectionDelayMax: 5 * SECOND,
+});
+
+/** Sends an event and gives its acknowledged data, or throws an `ApiError`. */
+export async function emit<Event extends keyof ClientEvents>(
+  event: Event,
+  payload: Parameters<ClientEvents[Event]>[0],
+): Promise<Acknowledged<Event>> {
+  // Left to itself the library would hold the event, and send it stale after the next connect.
+  if (!socket.connected) throw unreachable();
+  const reply: Reply<Acknowledged<Event>> = await (socket as Socket)
+    .timeout(ACKNOWLEDGE_WITHIN)
+    .emitWithAck(event as string, payload)
+    .catch(() => Promise.reject(unreachable()));
+  if (!reply.ok) throw new ApiError(reply.status, reply);
+  return reply.data;
+}
+
+export function useSocketEvent<Event extends keyof ServerEvents>(
+  event: Event,
+  listener: (payload: Parameters<ServerEvents[Event]>[0]) => void,
+): void {
+  const onEvent = useEffectEvent(listener);
+  useEffect(() => {
+    const relay = (payload: never): void => onEvent(payload);
+    (socket as Socket).on(event as string, relay as never);
+    return () => void (socket as Socket).off(event as string, relay as never);
+  }, [event]);
+}

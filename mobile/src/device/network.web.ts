@@ -1,0 +1,6 @@
+export function watchNetwork(listener: (connected: boolean) => void): () => void {
+  const watching = new AbortController();
+  addEventListener('online', () => listener(true), { signal: watching.signal });
+  addEventListener('offline', () => listener(false), { signal: watching.signal });
+  return () => watching.abort();
+}

@@ -1,0 +1,61 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Uniwind } from 'uniwind';
+import { useAccount, useMember } from '@/api/identity';
+import { stayLive } from '@/api/live';
+import { queryClient } from '@/api/query-client';
+import { Overlays } from '@/ui/Overlays';
+import { colors } from '@/ui/theme';
+import { Gate } from './Gate';
+import { Layers } from './Layers';
+import { start } from './start';
+import { useFreshIdentity } from './use-fresh-identity';
+
+Uniwind.setTheme('dark');
+void SplashScreen.preventAutoHideAsync();
+
+const kitConfig = { devInfo: { stylingPrinciples: false } };
+const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
+
+export function RootLayout(): ReactNode {
+  const started = useAccount((state) => state.started);
+
+  useEffect(() => {
+    if (!useAccount.getState().started) void start().then(SplashScreen.hideAsync);
+    return stayLive();
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+      <HeroUINativeProviderRaw config={kitConfig}>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider value={navigationTheme}>{started && <Screens />}</ThemeProvider>
+        </QueryClientProvider>
+      </HeroUINativeProviderRaw>
+      <StatusBar style="light" />
+    </GestureHandlerRootView>
+  );
+}
+
+function Screens(): ReactNode {
+  const member = useMember();
+  useFreshIdentity();
+  return (
+    <>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          // A stray swipe must not take anyone out of a session.
+          ...(route.name === 'call' && { gestureEnabled: false, animation: 'fade' }),
+        })}
+        screenLayout={({ route, children }) => <Gate route={route.name}>{children}</Gate>}
+      />
+      {member && <Layers key={`${member.user.id}/${member.practice.id}`} />}
+      <Overlays />
+    </>
+  );
+}

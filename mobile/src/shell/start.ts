@@ -1,0 +1,18 @@
+import { resume, signIn } from '@/api/account';
+import { errorMessage } from '@/api/errors';
+import { useAccount } from '@/api/identity';
+import { takeSampleToken } from '@/device/sample-signin';
+import { toast } from '@/ui/toast';
+import './writes';
+
+/** Finds out whose app this is. Whatever goes wrong, the user still reaches sign-in. */
+export async function start(): Promise<void> {
+  try {
+    const sampleToken = await takeSampleToken();
+    await (sampleToken ? signIn(sampleToken) : resume());
+  } catch (error) {
+    toast(errorMessage(error), { tone: 'danger' });
+  } finally {
+    useAccount.setState({ started: true });
+  }
+}
