@@ -97,3 +97,4 @@ export type AuditEntry = z.infer<typeof auditEntrySchema>;
 export const periodSchema = z
   .object({ from: dayField, to: dayField })
   .refine(({ from, to }) => from <= to, { path: ['to'], message: 'The last day comes before the first.' });
+export type Period = z.infer<typeof periodSchema>;

@@ -1,3 +1,5 @@
 import type { Feature } from '../platform/feature';
+import { recordingRoutes } from './recordings';
+import { libraryRoutes } from './routes';
 
-export const libraryFeature: Feature = {};
+export const libraryFeature: Feature = { routes: [libraryRoutes, recordingRoutes] };

@@ -1,6 +1,7 @@
 import { MAX_RECORDING_HOURS } from '@hypno/contract/library/limits';
+import { Refusal } from '../../platform/refusal';
 
-export const audioFaults = {
+const audioFaults = {
   empty_file: 'That file is empty. Save or export the recording again, then upload it.',
   not_audio: 'That file is not audio. Choose an MP3, M4A, AAC, WAV, AIFF, FLAC, Ogg, WebM or WMA recording.',
   cut_short:
@@ -15,9 +16,9 @@ export const audioFaults = {
 export type AudioFaultCode = keyof typeof audioFaults;
 
 /** Something wrong with an uploaded recording that its sender can put right. */
-export class AudioFault extends Error {
-  constructor(readonly code: AudioFaultCode) {
-    super(audioFaults[code]);
+export class AudioFault extends Refusal {
+  constructor(override readonly code: AudioFaultCode) {
+    super(code === 'too_long' ? 413 : 400, code, audioFaults[code], 'file');
   }
 }
 
