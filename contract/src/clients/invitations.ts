@@ -17,6 +17,8 @@ export const newInvitationSchema = z.object({
   role: roleSchema.optional(),
   /** An admin invites a client on behalf of a practitioner. */
   practitionerId: idField.optional(),
+  /** False when the inviter will pass the link on herself. */
+  byMail: z.boolean().optional(),
 });
 
 export const invitationSchema = z.object({
@@ -31,6 +33,11 @@ export const invitationSchema = z.object({
   usedAt: instantField.nullable(),
 });
 export type Invitation = z.infer<typeof invitationSchema>;
+
+/** Those neither accepted nor revoked, expired ones included, newest first. */
+export const openInvitationsSchema = z.object({
+  invitations: z.array(invitationSchema.extend({ practitionerName: z.string() })),
+});
 
 export const invitationPreviewSchema = z.object({
   practiceId: idField,

@@ -1,3 +1,4 @@
 import type { Feature } from '../platform/feature';
+import { noteRoutes } from './routes';
 
-export const notesFeature: Feature = {};
+export const notesFeature: Feature = { routes: [noteRoutes] };
