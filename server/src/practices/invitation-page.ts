@@ -9,7 +9,7 @@ const STYLE = `
     font: 17px/1.5 system-ui, sans-serif; overflow-wrap: anywhere }
   main { box-sizing: border-box; width: 100%; max-width: 452px; padding: 32px 16px; display: grid; gap: 12px }
   h1 { margin: 12px 0 0; font-size: 28px; line-height: 1.2 }
-  p { margin: 0 0 12px; color: #9a9aa5 }
+  p { margin: 0 0 12px; color: #9a9ca8 }
   a { padding: 13px 20px; border-radius: 28px; background: #968ff8; color: #0c0a20; font-weight: 600;
     text-align: center; text-decoration: none }
   a + a { background: #968ff81f; color: #968ff8 }

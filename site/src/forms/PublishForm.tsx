@@ -1,0 +1,40 @@
+import type { FormTemplate } from '@hypno/contract/forms/templates';
+import { Checkbox, Text } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import type { ReactElement } from 'react';
+import { api } from '../api/client';
+import { DialogForm } from '../ui/DialogForm';
+import { announce, closeDialog } from '../ui/dialogs';
+
+export function PublishForm({ template }: { template: FormTemplate }): ReactElement {
+  const form = useForm({ initialValues: { signAgain: false } });
+  const publish = api.useMutation('post', '/form-templates/{id}/publish', {
+    onSuccess: ({ publishedVersion }) => {
+      closeDialog();
+      announce(`Version ${publishedVersion} is published.`);
+    },
+  });
+
+  return (
+    <DialogForm
+      action="Publish"
+      request={publish}
+      onSubmit={form.onSubmit((body) => publish.mutate({ params: { path: { id: template.id } }, body }))}
+    >
+      {template.publishedVersion === null ? (
+        <Text>
+          Clients will see this form in the app.
+          {template.requiredBeforeSession && ' They must fill it in before they can join a session.'}
+        </Text>
+      ) : (
+        <>
+          <Text>Forms that are already signed keep the wording they were signed with.</Text>
+          <Checkbox
+            label="Ask clients who signed an earlier version to sign again"
+            {...form.getInputProps('signAgain', { type: 'checkbox' })}
+          />
+        </>
+      )}
+    </DialogForm>
+  );
+}

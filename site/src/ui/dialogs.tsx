@@ -1,0 +1,44 @@
+import { Text } from '@mantine/core';
+import { modals } from '@mantine/modals';
+import { notifications } from '@mantine/notifications';
+import type { ReactNode } from 'react';
+
+/** For a form. A stray click outside it does not throw away what was typed. */
+export function openDialog(title: string, children: ReactNode): void {
+  modals.open({ title, children, closeOnClickOutside: false });
+}
+
+export function closeDialog(): void {
+  modals.closeAll();
+}
+
+interface Consequence {
+  title: string;
+  text: string;
+  action: string;
+  run: () => void;
+  danger?: boolean;
+  wayOut?: string;
+}
+
+export function confirmFirst({ title, text, action, run, danger, wayOut = 'Cancel' }: Consequence): void {
+  modals.openConfirmModal({
+    title,
+    children: <Text>{text}</Text>,
+    labels: { confirm: action, cancel: wayOut },
+    confirmProps: { color: danger ? 'danger' : 'accent' },
+    cancelProps: { variant: 'subtle', color: 'quiet' },
+    groupProps: { mt: 'lg', gap: 'xs' },
+    onConfirm: run,
+  });
+}
+
+export function announce(message: string, tone: 'good' | 'danger' = 'good'): void {
+  notifications.show({
+    message,
+    color: tone,
+    withBorder: true,
+    autoClose: tone === 'good' && 5000,
+    closeButtonProps: { 'aria-label': 'Dismiss' },
+  });
+}
