@@ -141,3 +141,13 @@ export const progressSchema = z.object({
 export type Progress = z.infer<typeof progressSchema>;
 
 export const answerListSchema = z.object({ answers: z.array(answerSchema) });
+
+export const assignmentQuerySchema = z.object({
+  clientProfileId: idField,
+  /** How many to add from before the last 30 days, newest first. */
+  earlier: z.coerce.number().int().min(0).max(1000).default(0),
+});
+
+/** The last 30 days, unless told otherwise. */
+export const progressQuerySchema = z.object({ from: day.optional(), to: day.optional() });
+export type ProgressQuery = z.infer<typeof progressQuerySchema>;

@@ -1,3 +1,4 @@
 import type { Feature } from '../platform/feature';
+import { assigningRoutes, readingRoutes, syncingRoutes } from './routes';
 
-export const assignmentsFeature: Feature = {};
+export const assignmentsFeature: Feature = { routes: [assigningRoutes, readingRoutes, syncingRoutes] };
