@@ -1,8 +1,5 @@
 /** A stretch of a recording in whole seconds: from its first second up to, but not including, its last. */
-export interface Range {
-  from: number;
-  to: number;
-}
+export type Range = { from: number; to: number };
 
 const COMPLETE_AT_PERCENT = 90;
 
