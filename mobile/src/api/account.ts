@@ -33,7 +33,7 @@ async function enter(saved: SavedAccount, { storage, savedStates }: Person): Pro
   closeCache();
   if (identity.practice) stopSavingCache = await keepCacheIn(storage, identity.practice.id);
   useAccount.setState({ account: { ...saved, storage, savedStates } });
-  if (identity.practice) usePracticeTokens.setState({ [identity.practice.id]: token });
+  usePracticeTokens.setState({ [identity.practice?.id ?? 'none']: token });
   await Promise.all([
     storage.set('account', { token, identity, chosenProfileId }),
     secrets.set(tokenName(identity.user.id), token),
@@ -84,11 +84,15 @@ async function leave({ identity }: Account): Promise<void> {
   ]);
 }
 
-/** Erases everything of the user's from this device, unsent work included, and gives up its tokens. */
-export function signOut(): Promise<void> {
+/**
+ * Erases everything of the user's from this device, unsent work included, and gives up its tokens.
+ * `lastRequest` must succeed first. It may end the token, which then is not taken for a 401.
+ */
+export function signOut(lastRequest?: () => Promise<unknown>): Promise<void> {
   return changes.runExclusive(async () => {
     const { account } = useAccount.getState();
     if (!account) return;
+    await lastRequest?.();
     const tokens = new Set([account.token, ...Object.values(usePracticeTokens.getState())]);
     await Promise.all([account.storage.destroy(), leave(account)]);
     // Offline this fails, and the tokens, which nobody holds any more, lapse by themselves.

@@ -10,7 +10,18 @@ import { countSlowRead, setReachable } from './connection';
 import { ApiError, GENERAL_FAILURE, unreachable } from './errors';
 import { currentToken } from './identity';
 
-export type ApiClient = Client<paths>;
+type Failure = { responses: { default: { content: { 'application/json': ApiError } } } };
+
+/** The server's routes, each with the failure that `send` throws. */
+type Routes = {
+  [Path in keyof paths]: {
+    [Method in keyof paths[Path]]: paths[Path][Method] extends { responses: object }
+      ? paths[Path][Method] & Failure
+      : paths[Path][Method];
+  };
+};
+
+export type ApiClient = Client<Routes>;
 
 const SLOW_AFTER = 6 * SECOND;
 const GIVE_UP_AFTER = 30 * SECOND;
@@ -66,11 +77,11 @@ async function send(request: Request, token: string | null): Promise<Response> {
 
 /** A client that sends this token, whoever is signed in. */
 export function clientWith(token: string | null): ApiClient {
-  return createFetchClient<paths>({ baseUrl: serverUrl, fetch: (request) => send(request, token) });
+  return createFetchClient<Routes>({ baseUrl: serverUrl, fetch: (request) => send(request, token) });
 }
 
 /** For requests outside React. Every failure throws an `ApiError`. */
-export const client: ApiClient = createFetchClient<paths>({
+export const client: ApiClient = createFetchClient<Routes>({
   baseUrl: serverUrl,
   fetch: (request) => send(request, currentToken()),
 });

@@ -1,16 +1,15 @@
-import type { MessageClientEvents, MessageServerEvents } from '@hypno/contract/messages/events';
+import type { ClientEvents, ServerEvents } from '@hypno/contract/events';
 import type { Reply } from '@hypno/contract/reply';
 import { SECOND } from '@hypno/contract/time';
-import type { Topic } from '@hypno/contract/topics';
 import { useEffect, useEffectEvent } from 'react';
 import { io, type Socket } from 'socket.io-client';
 import { serverUrl } from '@/device/server-url';
 import { ApiError, unreachable } from './errors';
 
-type ServerEvents = MessageServerEvents & { changed: (change: { topic: Topic }) => void };
-type ClientEvents = MessageClientEvents;
-type Acknowledged<Event extends keyof ClientEvents> =
-  Parameters<Parameters<ClientEvents[Event]>[1]>[0] extends Reply<infer Data> ? Data : never;
+type Acknowledged<Event extends keyof ClientEvents> = Extract<
+  Parameters<Parameters<ClientEvents[Event]>[1]>[0],
+  { ok: true }
+>['data'];
 
 const ACKNOWLEDGE_WITHIN = 10 * SECOND;
 

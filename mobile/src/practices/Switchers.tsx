@@ -16,7 +16,7 @@ export function Switchers(): ReactNode {
   const [open, setOpen] = useState<'practice' | 'profile' | null>(null);
   const close = (): void => setOpen(null);
 
-  const isGuardian = profile !== null && profiles.length > 1;
+  const isGuardian = profile !== null && profiles.some(({ hasGuardian }) => hasGuardian);
   if (practices.length < 2 && !isGuardian) return null;
   return (
     <View className="flex-row gap-2">

@@ -1,0 +1,73 @@
+import { useMutation } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { EnvelopeOpenIcon } from 'phosphor-react-native/src/icons/EnvelopeOpen';
+import { useEffect, type ReactNode } from 'react';
+import { switchPractice } from '@/api/account';
+import { api } from '@/api/client';
+import { isRefusal, type ApiError } from '@/api/errors';
+import { useAccount } from '@/api/identity';
+import { askToSignOut } from '@/signin/leave';
+import { SignInSteps } from '@/signin/SignInSteps';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { goBack, goHome } from '@/ui/navigation';
+import { ErrorState, Loading } from '@/ui/QueryState';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { AcceptanceForm } from './AcceptanceForm';
+
+/** Sign-in happens on this same route, so the code survives it. */
+export function InvitationScreen(): ReactNode {
+  const { code } = useLocalSearchParams<{ code: string }>();
+  const user = useAccount(({ account }) => account?.identity.user);
+  return user ? <Invitation key={user.id} code={code} email={user.email} /> : <SignInSteps invited />;
+}
+
+function Invitation({ code, email }: { code: string; email: string }): ReactNode {
+  const { data, error, refetch } = api.useQuery(
+    'get',
+    '/invitations/{code}',
+    { params: { path: { code } } },
+    // Read once: accepting changes the answer, while the form is still on screen.
+    { meta: { persist: false }, gcTime: 0, staleTime: Infinity },
+  );
+  if (data && !data.alreadyMember) return <AcceptanceForm code={code} invitation={data} />;
+  return (
+    <Screen title="Invitation">
+      {data && <OpenPractice practiceId={data.practiceId} />}
+      {!data && !error && <Loading />}
+      {isRefusal(error) ? (
+        <Refused error={error} email={email} />
+      ) : (
+        error && <ErrorState error={error} onRetry={refetch} />
+      )}
+    </Screen>
+  );
+}
+
+function OpenPractice({ practiceId }: { practiceId: string }): ReactNode {
+  const { mutate, error } = useMutation({
+    mutationFn: switchPractice,
+    onSuccess: goHome,
+    meta: { inlineError: true },
+  });
+  useEffect(() => mutate(practiceId), [mutate, practiceId]);
+  return error ? <ErrorState error={error} onRetry={() => mutate(practiceId)} /> : <Loading />;
+}
+
+function Refused({ error, email }: { error: ApiError; email: string }): ReactNode {
+  return (
+    <EmptyState icon={EnvelopeOpenIcon} title="This invitation can’t be used" message={error.message}>
+      {error.code === 'wrong_address' ? (
+        <>
+          <Text variant="detail" className="pb-2 text-center">
+            You are signed in as {email}.
+          </Text>
+          <Button label="Use another address" onPress={() => void askToSignOut()} />
+        </>
+      ) : (
+        <Button label="Go back" variant="secondary" onPress={goBack} />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { reportError } from '@/device/crash-reports';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { goHome } from '@/ui/navigation';
+
+export function FailureScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(() => reportError(error), [error]);
+  return (
+    <View className="flex-1 justify-center bg-background">
+      <EmptyState
+        icon={WarningCircleIcon}
+        title="This screen stopped working"
+        message="What you had saved is safe."
+      >
+        <Button label="Try again" onPress={() => void retry()} />
+        <Button
+          label="Go to the start"
+          variant="secondary"
+          onPress={() => {
+            goHome();
+            void retry();
+          }}
+        />
+      </EmptyState>
+    </View>
+  );
+}
