@@ -1,5 +1,4 @@
 import type { AddressInfo } from 'node:net';
-import path from 'node:path';
 import { features } from './features';
 import { createCipher } from './platform/cipher';
 import { type Clock, systemClock } from './platform/clock';
@@ -13,13 +12,19 @@ import type { Feature } from './platform/feature';
 import type { RouteEntry } from './platform/http/api';
 import { createHttpServer, serveApi } from './platform/http/http-server';
 import { servePages } from './platform/http/pages';
+import { limitRequests } from './platform/http/rate-limit';
+import { addSecurityHeaders } from './platform/http/security-headers';
+import { trackWrites } from './platform/http/writes-in-flight';
 import { mailHandler } from './platform/jobs/handlers';
 import { type JobRunner, startJobRunner } from './platform/jobs/runner';
 import { type Mailer, smtpMailer } from './platform/mail';
 import { sweepHandler } from './platform/media/files';
-import { folderStore } from './platform/media/store';
+import { clearScratch } from './platform/media/scratch';
+import { openMediaStore } from './platform/media/store';
 import type { Platform } from './platform/platform';
+import { joinCluster } from './platform/realtime/cluster';
 import { serveSocketEvents } from './platform/realtime/events';
+import { dropFloodingSockets } from './platform/realtime/flooding';
 import { createSocketServer } from './platform/realtime/sockets';
 
 export interface ServerParts {
@@ -49,15 +54,18 @@ export async function startServer(config: Config, parts: ServerParts = {}): Prom
     const cipher = createCipher(config.secretKeys);
     await migrate(database.db);
     await claimInstallation(database.db, config.mode, cipher);
+    await clearScratch(config);
 
     const app = createHttpServer(config);
+    const finishWrites = trackWrites(app);
+    addSecurityHeaders(app, config);
     const platform: Platform = {
       config,
       cipher,
       database,
       clock: parts.clock ?? systemClock,
       mailer: parts.mailer ?? smtpMailer(config),
-      media: folderStore(path.join(config.dataDir, 'media')),
+      media: await openMediaStore(config),
       io: createSocketServer(app.server),
       log: app.log,
       wakeJobs: () => jobs.wake(),
@@ -74,12 +82,18 @@ export async function startServer(config: Config, parts: ServerParts = {}): Prom
       scheduleUpkeep(database, (error) => app.log.error(loggable(error), 'database upkeep failed')),
     );
 
+    if (config.databaseUrl) cleanUps.push(joinCluster(platform, config.databaseUrl));
+    if (config.requestsPerMinute) {
+      await limitRequests(app, platform, config.requestsPerMinute);
+      dropFloodingSockets(platform.io, config.requestsPerMinute);
+    }
+
     const events = serveSocketEvents(platform);
     for (const feature of served) feature.sockets?.(events, platform);
     const routes = await serveApi(app, platform, served);
     await servePages(app);
     // Sockets are dropped as by a lost network, so that devices come back by themselves after a restart.
-    cleanUps.push(() => Promise.all([platform.io.close(), app.close()]));
+    cleanUps.push(() => Promise.all([platform.io.close(), app.close()]), finishWrites);
     await app.listen({ host: config.host, port: config.port });
 
     const { port } = app.server.address() as AddressInfo;

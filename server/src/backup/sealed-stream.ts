@@ -1,8 +1,9 @@
 // A backup file is a header, then blocks sealed with AES-256-GCM. A block's nonce holds its position and
 // whether it is the last, so blocks cannot be changed, reordered or cut off unnoticed.
 import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:crypto';
+import { SetupError } from '../platform/refusal';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const MAGIC = Buffer.from('HYPNO-BACKUP');
 const SALT_BYTES = 32;
@@ -14,7 +15,7 @@ export const BLOCK_BYTES = 256 * 1024;
 
 const DAMAGED = 'This backup is damaged or incomplete. Use another copy of it, or an earlier backup.';
 
-function deriveKeys(secretKey: Buffer, salt: Buffer): { key: Buffer; keyCheck: Buffer } {
+function deriveKeys(secretKey: string, salt: Buffer): { key: Buffer; keyCheck: Buffer } {
   const derived = Buffer.from(hkdfSync('sha256', secretKey, salt, 'backup', 32 + KEY_CHECK_BYTES));
   return { key: derived.subarray(0, 32), keyCheck: derived.subarray(32) };
 }
@@ -45,9 +46,9 @@ async function* pieces(
   yield { bytes: held, last: true };
 }
 
-export async function* seal(source: AsyncIterable<Buffer>, secretKey: Buffer): AsyncGenerator<Buffer> {
+export async function* seal(source: AsyncIterable<Buffer>, secretKeys: string[]): AsyncGenerator<Buffer> {
   const salt = randomBytes(SALT_BYTES);
-  const { key, keyCheck } = deriveKeys(secretKey, salt);
+  const { key, keyCheck } = deriveKeys(String(secretKeys[0]), salt);
   yield Buffer.concat([MAGIC, Buffer.of(FORMAT_VERSION), salt, keyCheck]);
 
   let position = 0;
@@ -57,33 +58,34 @@ export async function* seal(source: AsyncIterable<Buffer>, secretKey: Buffer): A
   }
 }
 
-export async function* unseal(source: AsyncIterable<Buffer>, secretKey: Buffer): AsyncGenerator<Buffer> {
+export async function* unseal(source: AsyncIterable<Buffer>, secretKeys: string[]): AsyncGenerator<Buffer> {
   let key: Buffer | undefined;
   let position = 0;
   for await (const { bytes, last } of pieces(source, BLOCK_BYTES + TAG_BYTES, HEADER_BYTES)) {
     if (key) {
       yield openBlock(bytes, key, nonce(position++, last));
     } else {
-      key = readHeader(bytes, secretKey);
-      if (last) throw new Error(DAMAGED);
+      key = readHeader(bytes, secretKeys);
+      if (last) throw new SetupError(DAMAGED);
     }
   }
 }
 
-function readHeader(header: Buffer, secretKey: Buffer): Buffer {
+function readHeader(header: Buffer, secretKeys: string[]): Buffer {
   if (!header.subarray(0, MAGIC.length).equals(MAGIC)) {
-    throw new Error('This file is not a Hypnotherapy Practice backup.');
+    throw new SetupError('This file is not a Hypnotherapy Practice backup.');
   }
-  if (header.length < HEADER_BYTES) throw new Error(DAMAGED);
+  if (header.length < HEADER_BYTES) throw new SetupError(DAMAGED);
   const version = header.readUInt8(MAGIC.length);
   if (version > FORMAT_VERSION) {
-    throw new Error(`This backup has format ${version}, from a later release. Upgrade, then restore it.`);
+    throw new SetupError(`This backup has format ${version}, from a later release. Upgrade, then restore it.`);
   }
-  const { key, keyCheck } = deriveKeys(secretKey, header.subarray(SALT_AT, SALT_AT + SALT_BYTES));
-  if (!keyCheck.equals(header.subarray(-KEY_CHECK_BYTES))) {
-    throw new Error('SECRET_KEY is not the key that this backup was made with.');
-  }
-  return key;
+  const salt = header.subarray(SALT_AT, SALT_AT + SALT_BYTES);
+  const fitting = secretKeys
+    .map((secretKey) => deriveKeys(secretKey, salt))
+    .find(({ keyCheck }) => keyCheck.equals(header.subarray(-KEY_CHECK_BYTES)));
+  if (!fitting) throw new SetupError('SECRET_KEY is not the key that this backup was made with.');
+  return fitting.key;
 }
 
 function openBlock(block: Buffer, key: Buffer, blockNonce: Buffer): Buffer {
@@ -92,6 +94,6 @@ function openBlock(block: Buffer, key: Buffer, blockNonce: Buffer): Buffer {
     decipher.setAuthTag(block.subarray(-TAG_BYTES));
     return Buffer.concat([decipher.update(block.subarray(0, -TAG_BYTES)), decipher.final()]);
   } catch {
-    throw new Error(DAMAGED);
+    throw new SetupError(DAMAGED);
   }
 }

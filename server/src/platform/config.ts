@@ -16,5 +16,16 @@ export interface Config {
   ownerEmails: string[];
   payments: 'test' | 'direct';
   turn?: { urls: string[]; secret: string };
+  /** An S3-compatible store for media. Without it, media are files in `dataDir`. */
+  s3?: { endpoint: string; bucket: string; region: string; accessKeyId: string; secretAccessKey: string };
+  /** The proxies whose X-Forwarded-For is believed: addresses, subnets, `loopback` or `uniquelocal`. */
+  trustedProxies?: string[];
+  /** For each user, and for each network address before sign-in. Without it there is no limit. */
+  requestsPerMinute?: number;
+  /** Lets the phone builds open invitation links. */
+  phoneApp?: { appId: string; appleTeamId?: string; androidFingerprints: string[] };
   logLevel: 'silent' | 'error' | 'warn' | 'info';
 }
+
+/** What backup and restore need. */
+export type StorageConfig = Pick<Config, 'secretKeys' | 'dataDir' | 'databaseUrl' | 's3'>;

@@ -7,3 +7,4 @@ const root = fileURLToPath(new URL('../../..', import.meta.url));
 export const MIGRATIONS_DIR = path.join(root, 'server/migrations');
 export const APP_BUILD_DIR = path.join(root, 'mobile/dist');
 export const SITE_BUILD_DIR = path.join(root, 'site/dist');
+export const DEPLOY_DIR = path.join(root, 'deploy');

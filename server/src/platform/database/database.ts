@@ -54,10 +54,12 @@ export async function openEmbedded(source: EmbeddedSource): Promise<Database> {
   };
 }
 
+export const embeddedFolder = (dataDir: string): string => path.join(dataDir, 'database');
+
 export async function openDatabase({
   databaseUrl,
   dataDir,
 }: Pick<Config, 'databaseUrl' | 'dataDir'>): Promise<Database> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  return databaseUrl ? openPostgres(databaseUrl) : openEmbedded({ folder: path.join(dataDir, 'database') });
+  return databaseUrl ? openPostgres(databaseUrl) : openEmbedded({ folder: embeddedFolder(dataDir) });
 }

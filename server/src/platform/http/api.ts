@@ -1,6 +1,7 @@
 import type {
   FastifyBaseLogger,
   FastifyInstance,
+  FastifyRequest,
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
   RawServerDefault,
@@ -38,6 +39,10 @@ export interface RouteEntry {
   access: Access;
 }
 
+export function bearerToken({ headers }: FastifyRequest): string | undefined {
+  return headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+}
+
 /** Gives requests their transactions, and lists the routes that are added from here on. */
 export function guardRoutes(app: Api, platform: Platform): RouteEntry[] {
   const routes: RouteEntry[] = [];
@@ -59,7 +64,7 @@ export function guardRoutes(app: Api, platform: Platform): RouteEntry[] {
 
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
-    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    const token = bearerToken(request);
     if (token) request.tokenDigest = digestToken(token);
     done(token || request.routeOptions.config.access === 'public' ? undefined : signedOut());
   });

@@ -1,6 +1,7 @@
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { JSON_BODY_BYTES } from '@hypno/contract/limits';
+import { HOUR } from '@hypno/contract/time';
 import Fastify, { LogController } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -9,16 +10,24 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import type { Config } from '../config';
+import { loggable } from '../failures';
 import type { Feature } from '../feature';
 import type { Platform } from '../platform';
 import { type Api, guardRoutes, type RouteEntry } from './api';
 import { answerErrors } from './errors';
 
-export function createHttpServer({ logLevel }: Pick<Config, 'logLevel'>): Api {
+export function createHttpServer({ logLevel, trustedProxies }: Pick<Config, 'logLevel' | 'trustedProxies'>): Api {
   const app = Fastify({
     // Addresses can hold invitation codes and media links.
     logController: new LogController({ disableRequestLogging: true }),
-    logger: { level: logLevel },
+    logger: {
+      level: logLevel,
+      // Fastify's own entries would quote addresses and error messages.
+      serializers: { req: ({ method }) => ({ method }), err: (error) => loggable(error) as never },
+    },
+    trustProxy: trustedProxies,
+    // Long enough for the largest recording on a slow line, so that a stalled request still ends.
+    requestTimeout: 3 * HOUR,
     bodyLimit: JSON_BODY_BYTES,
     forceCloseConnections: true,
     routerOptions: { maxParamLength: 1000 },
