@@ -87,8 +87,9 @@ export class NetworkLab {
   }
 
   /** Makes one of this machine's loopback ports (mail, PostgreSQL, S3) answer on the hub's loopback too. */
-  shareWithHub(port: number): Promise<void> {
-    return this.tunnel(port, { listenIn: this.hub.prefix, connectIn: [] });
+  async shareWithHub(port: number): Promise<void> {
+    if (await this.hub.isListening(port)) return;
+    await this.tunnel(port, { listenIn: this.hub.prefix, connectIn: [] });
   }
 
   /** Starts coturn in the hub with the configuration that operators get. */

@@ -31,8 +31,10 @@ export interface ArchiveFacts {
 
 async function fill(pack: tar.Pack, database: Database, media: MediaStore): Promise<void> {
   const query = queryOn(database.pool);
-  if ((await listTables(query)).length === 0) throw new SetupError('That database holds no practice to back up.');
-  const column = async (text: string): Promise<string[]> => (await query<{ value: string }>(text)).map(({ value }) => value);
+  if ((await listTables(query)).length === 0)
+    throw new SetupError('That database holds no practice to back up.');
+  const column = async (text: string): Promise<string[]> =>
+    (await query<{ value: string }>(text)).map(({ value }) => value);
   const add = (name: string, content: Buffer): Promise<void> =>
     pipeline(Readable.from(content), pack.entry({ name, size: content.length }));
 
@@ -60,16 +62,28 @@ async function fill(pack: tar.Pack, database: Database, media: MediaStore): Prom
   }
 
   const copied = files.length - missingFiles.length;
-  const facts: ArchiveFacts = { takenAt, migrations, keyIds, sequences, records, files: copied, missingFiles };
+  const facts: ArchiveFacts = {
+    takenAt,
+    migrations,
+    keyIds,
+    sequences,
+    records,
+    files: copied,
+    missingFiles,
+  };
   await add('facts.json', Buffer.from(JSON.stringify(facts)));
   pack.finalize();
 }
 
-export async function* writeArchive(database: Database, media: MediaStore, secretKeys: string[]): AsyncGenerator<Buffer> {
+export async function* writeArchive(
+  database: Database,
+  media: MediaStore,
+  secretKeys: string[],
+): AsyncGenerator<Buffer> {
   const pack = tar.pack();
   const filling = fill(pack, database, media).catch((error: Error) => pack.destroy(error));
   try {
-    yield* seal(pack, secretKeys);
+    yield* seal(pack as AsyncIterable<Buffer>, secretKeys);
   } finally {
     pack.destroy();
     await filling;
@@ -98,14 +112,17 @@ export async function readArchive(
     if (kind === 'facts.json') facts = (await json(entry)) as ArchiveFacts;
     else if (!reader) entry.resume();
     else if (kind === 'rows') await reader.rows(JSON.parse((await gunzip(await buffer(entry))).toString()));
-    else await reader.file(name, entry);
+    else await reader.file(name, entry as AsyncIterable<Buffer>);
   }
   if (!facts) throw new SetupError('This backup is incomplete.');
   return facts;
 }
 
 /** Refuses an archive that is damaged, or that this release or these keys could not use. */
-export async function checkArchive(source: AsyncIterable<Buffer>, secretKeys: string[]): Promise<ArchiveFacts> {
+export async function checkArchive(
+  source: AsyncIterable<Buffer>,
+  secretKeys: string[],
+): Promise<ArchiveFacts> {
   const facts = await readArchive(source, secretKeys);
   const known = readMigrations().map(([name]) => name);
   if (facts.migrations.some((name) => !known.includes(name))) {
