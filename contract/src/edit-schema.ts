@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { longTextField } from './fields';
 
-export const textVersionSchema = z.record(z.string().regex(/^[\w-]{1,36}$/), z.int().positive());
+export const textVersionSchema = z.record(z.string().regex(/^[a-zA-Z\d-]{1,36}$/), z.int().positive());
 
 /** One save of a note or a reflection. */
 export const textEditSchema = z.object({

@@ -1,8 +1,8 @@
 import type { Reply } from '../reply';
-import type { MessagePlace, NewMessage } from './schemas';
+import type { MessagePlace, NewMessage, SentMessage } from './schemas';
 
 export interface MessageClientEvents {
-  'message:send': (message: NewMessage, acknowledge: (reply: Reply) => void) => void;
+  'message:send': (message: NewMessage, acknowledge: (reply: Reply<SentMessage>) => void) => void;
   'message:read': (upTo: MessagePlace, acknowledge: (reply: Reply) => void) => void;
 }
 

@@ -35,7 +35,7 @@ export const conversationSchema = z.object({
   id: idField,
   clientProfileId: idField,
   /** The practitioner to a client, and the client to a practitioner. */
-  partnerId: idField,
+
   partnerName: z.string(),
   /** For a child's conversation: the child to the guardian, and the guardian to the practitioner. */
   aside: z.string().nullable(),
@@ -45,3 +45,10 @@ export const conversationSchema = z.object({
   lastMessage: z.object({ preview: z.string(), sentAt: z.string(), mine: z.boolean() }).nullable(),
 });
 export type Conversation = z.infer<typeof conversationSchema>;
+
+/** The newest messages, or those before a position, oldest first. */
+export const conversationPageSchema = z.object({
+  conversation: conversationSchema,
+  messages: z.array(sentMessageSchema),
+});
+export type ConversationPage = z.infer<typeof conversationPageSchema>;

@@ -29,6 +29,8 @@ export const reflectionSharingSchema = z.object({
   shared: z.boolean(),
   /** When the switch was turned. A choice that syncs late does not undo a later one. */
   chosenAt: instantField,
+  /** The text that the author was looking at. Nothing that she has not seen is shared. */
+  version: textVersionSchema,
 });
 export type ReflectionSharing = z.infer<typeof reflectionSharingSchema>;
 

@@ -1,3 +1,4 @@
 import type { Feature } from '../platform/feature';
+import { journalRoutes, sharedRoutes } from './routes';
 
-export const reflectionsFeature: Feature = {};
+export const reflectionsFeature: Feature = { routes: [journalRoutes, sharedRoutes] };
