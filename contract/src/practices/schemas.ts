@@ -7,8 +7,8 @@ export type Role = z.infer<typeof roleSchema>;
 function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
-    // Intl also takes bare offsets, which have no daylight saving and which PostgreSQL reads backwards.
-    return /^[A-Za-z]/.test(timeZone);
+    // Intl also takes offsets and names like EST, which have no daylight saving and which PostgreSQL reads otherwise.
+    return timeZone.includes('/') || timeZone.toUpperCase() === 'UTC';
   } catch {
     return false;
   }

@@ -72,7 +72,7 @@ async function addRecording(
       practiceId,
       kind: 'recording',
       mediaKey: file.key,
-      durationMs: Math.ceil(seconds * 1000),
+      durationMs: Math.max(1, Math.round(seconds * 1000)),
       practitionerId: fields.clientProfileId ? userId : null,
     })
     .returning(contentItemColumns)

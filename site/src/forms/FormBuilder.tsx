@@ -61,6 +61,7 @@ function Draft({ template }: { template: FormTemplate }): ReactElement {
     <Page
       title={title}
       lead={standing(template)}
+      pinned
       wide={sourcePdfKey !== null}
       actions={
         <>

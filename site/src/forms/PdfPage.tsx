@@ -57,7 +57,7 @@ export default function PdfPage({ mediaKey, page }: { mediaKey: string; page: nu
   return (
     <Loaded query={pdf}>
       {(opened) => (
-        <Paper bg="white" radius="md" mah="calc(100dvh - 92px)" tabIndex={0} style={{ overflowY: 'auto' }}>
+        <Paper bg="white" radius="md" mah="calc(100dvh - 184px)" tabIndex={0} style={{ overflowY: 'auto' }}>
           <Drawing key={page} pdf={opened} page={page} />
         </Paper>
       )}

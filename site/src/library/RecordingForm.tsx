@@ -67,6 +67,7 @@ export function RecordingForm({ item, replace }: { item?: ContentItem; replace?:
       </Radio.Group>
       {form.values.ending === 'awake' && (
         <Checkbox
+          mt="xs"
           label="Use for return to alertness"
           description="Played to a client if the connection is lost during a session. It takes over from any other recording with this mark."
           {...form.getInputProps('returnToAlertness', { type: 'checkbox' })}

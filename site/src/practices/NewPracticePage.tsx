@@ -1,6 +1,6 @@
 import { newPracticeSchema } from '@hypno/contract/practices/schemas';
 import type { Identity } from '@hypno/contract/signin/schemas';
-import { Button, Stack, TextInput } from '@mantine/core';
+import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { schemaResolver, useForm } from '@mantine/form';
 import type { ReactElement, ReactNode } from 'react';
 import { api } from '../api/client';
@@ -41,8 +41,10 @@ export function NewPracticePage({
             {...form.getInputProps('name')}
           />
           <TextInput label="Your name" autoComplete="name" {...form.getInputProps('ownerName')} />
-          <TimeZoneField {...form.getInputProps('timezone')} />
-          <CurrencyField {...form.getInputProps('currency')} />
+          <SimpleGrid cols={{ base: 1, xs: 2 }}>
+            <TimeZoneField {...form.getInputProps('timezone')} />
+            <CurrencyField {...form.getInputProps('currency')} />
+          </SimpleGrid>
           <TermsFields
             hours={form.getInputProps('cancellationHours')}
             refund={form.getInputProps('lateCancelRefundPct')}

@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Button, Center } from '@mantine/core';
 import { ArrowRightIcon } from '@phosphor-icons/react/dist/csr/ArrowRight';
 import type { ReactElement } from 'react';
 import { Link, useLocation } from 'react-router';
@@ -15,17 +15,10 @@ export function NextStep(): ReactElement | null {
   const next = setupSteps.find(({ name }) => !setup[name]);
   if (!next) return null;
   return (
-    <Button
-      component={Link}
-      to={next.path}
-      pos="sticky"
-      bottom={16}
-      display="flex"
-      w="fit-content"
-      mx="auto"
-      rightSection={<ArrowRightIcon aria-hidden />}
-    >
-      Next: {next.title}
-    </Button>
+    <Center className="next-step">
+      <Button component={Link} to={`${next.path}#${next.name}`} rightSection={<ArrowRightIcon aria-hidden />}>
+        Next: {next.title}
+      </Button>
+    </Center>
   );
 }

@@ -1,17 +1,40 @@
 import { type PracticeChanges, practiceChangesSchema } from '@hypno/contract/practices/administration';
-import { SimpleGrid, Textarea, TextInput } from '@mantine/core';
+import { Button, Group, SimpleGrid, Text, Textarea, TextInput } from '@mantine/core';
 import { schemaResolver, useForm } from '@mantine/form';
 import type { ReactElement } from 'react';
-import { http } from '../api/client';
+import { useLocation } from 'react-router';
+import { api, http } from '../api/client';
 import { useStaff } from '../api/use-staff';
+import { DialogForm } from '../ui/DialogForm';
+import { closeDialog, openDialog } from '../ui/dialogs';
 import { Page } from '../ui/Page';
 import { SaveStatus } from '../ui/SaveStatus';
 import { Section } from '../ui/Section';
 import { useAutosave } from '../ui/use-autosave';
 import { CurrencyField, TermsFields, TimeZoneField } from './PracticeFields';
 
+/** The one setting that does not save itself, since it changes every price. */
+function CurrencyForm({ currency }: { currency: string }): ReactElement {
+  const form = useForm({ initialValues: { currency } });
+  const save = api.useMutation('patch', '/practice', { onSuccess: closeDialog });
+  return (
+    <DialogForm
+      action="Change currency"
+      request={save}
+      onSubmit={form.onSubmit((body) => save.mutate({ body }))}
+    >
+      <CurrencyField data-autofocus {...form.getInputProps('currency')} />
+      <Text c="dimmed">
+        Prices keep their figures and are not converted, so check your services and packages afterwards.
+        Booked sessions stay in {currency}.
+      </Text>
+    </DialogForm>
+  );
+}
+
 export function PracticePage(): ReactElement {
-  const { id, ...settings } = useStaff().practice;
+  const { id, currency, ...settings } = useStaff().practice;
+  const { hash } = useLocation();
   const autosave = useAutosave((body: PracticeChanges) => http.PATCH('/practice', { body }));
   const form = useForm({
     initialValues: settings,
@@ -21,16 +44,25 @@ export function PracticePage(): ReactElement {
   });
 
   return (
-    <Page title="Practice" actions={<SaveStatus {...autosave} />}>
+    <Page title="Practice" pinned actions={<SaveStatus {...autosave} />}>
       <Section
         caption="Details"
         padded
-        footnote="Working hours follow the time zone. In a new currency your prices keep their figures, so check them. Booked sessions keep their time and price."
+        footnote="Working hours follow the time zone. Booked sessions do not move."
       >
         <TextInput label="Practice name" {...form.getInputProps('name')} />
-        <SimpleGrid cols={{ base: 1, xs: 2 }}>
+        <SimpleGrid cols={{ base: 1, xs: 2 }} style={{ alignItems: 'start' }}>
           <TimeZoneField {...form.getInputProps('timezone')} />
-          <CurrencyField {...form.getInputProps('currency')} />
+          <Group align="flex-end" gap="xs" wrap="nowrap">
+            <TextInput label="Currency" readOnly value={currency} flex={1} />
+            <Button
+              variant="light"
+              aria-label="Change currency"
+              onClick={() => openDialog('Change currency', <CurrencyForm currency={currency} />)}
+            >
+              Change
+            </Button>
+          </Group>
         </SimpleGrid>
       </Section>
       <Section
@@ -47,11 +79,13 @@ export function PracticePage(): ReactElement {
         <Textarea
           label="Payment instructions"
           description="Shown when a client pays, with a reference to quote. Give your bank details or a payment link."
+          autoFocus={hash === '#paymentInstructions'}
           {...form.getInputProps('paymentInstructions')}
         />
         <Textarea
           label="Reply times and crisis line"
           description="Shown in every conversation. Say how soon you reply, and where to turn in a crisis."
+          autoFocus={hash === '#crisisLine'}
           {...form.getInputProps('crisisLine')}
         />
       </Section>

@@ -24,7 +24,7 @@ function StepRow({ step, setup }: { step: SetupStep; setup: Setup }): ReactEleme
       ) : (
         <Button
           component={Link}
-          to={step.path}
+          to={`${step.path}#${step.name}`}
           variant={isNext ? 'filled' : 'subtle'}
           aria-label={`Start: ${step.title}`}
         >

@@ -14,9 +14,10 @@ export function Workspace(): ReactElement {
   const [menuOpen, menu] = useDisclosure();
   const narrow = useMediaQuery('(width < 48em)', undefined, { getInitialValueInEffect: false });
 
-  // A new page starts at its top, for the keyboard as for the eye.
+  // A new page starts at its top, for the keyboard as for the eye, unless it opens on a field.
   const main = useRef<HTMLElement>(null);
   useDidUpdate(() => {
+    if (main.current?.querySelector(':is(input, textarea):focus')) return;
     main.current?.focus({ preventScroll: true });
     scrollTo(0, 0);
   }, [useLocation().pathname]);

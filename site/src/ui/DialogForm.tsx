@@ -1,6 +1,6 @@
 import { Button, Group, Stack } from '@mantine/core';
 import type { ReactElement, ReactNode, SubmitEventHandler } from 'react';
-import { closeDialog } from './dialogs';
+import { closeDialog, holdDialogOpen } from './dialogs';
 import { Problem } from './Problem';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 
 export function DialogForm({ action, onSubmit, request, children }: Props): ReactElement {
   return (
-    <form noValidate onSubmit={onSubmit}>
+    <form noValidate onSubmit={onSubmit} onChange={holdDialogOpen}>
       <Stack>
         {children}
         <Problem error={request.error} />

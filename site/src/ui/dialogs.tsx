@@ -3,9 +3,16 @@ import { modals } from '@mantine/modals';
 import { notifications } from '@mantine/notifications';
 import type { ReactNode } from 'react';
 
+let openId = '';
+
 /** For a form. A stray click outside it does not throw away what was typed. */
 export function openDialog(title: string, children: ReactNode): void {
-  modals.open({ title, children, closeOnClickOutside: false });
+  openId = modals.open({ title, children, closeOnClickOutside: false });
+}
+
+/** Nor does a stray Escape, once something has been. Cancel still closes it. */
+export function holdDialogOpen(): void {
+  modals.updateModal({ modalId: openId, closeOnEscape: false });
 }
 
 export function closeDialog(): void {

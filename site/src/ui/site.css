@@ -14,6 +14,10 @@ body {
   min-height: 44px;
 }
 
+:is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked) {
+  border-color: var(--mantine-color-dimmed);
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 4px;
 }
@@ -73,6 +77,32 @@ body {
 @media (width >= 75em) {
   .beside {
     position: sticky;
-    top: 16px;
+    top: 112px;
   }
+
+  .pinned {
+    position: sticky;
+    z-index: 10;
+    top: 0;
+    margin-block: -16px;
+    padding-block: 16px;
+    background: var(--mantine-color-body);
+  }
+
+  html:has(.pinned) {
+    scroll-padding-block: 120px 96px;
+  }
+}
+
+.next-step {
+  position: sticky;
+  z-index: 10;
+  bottom: 0;
+  margin-top: -48px;
+  padding: 12px;
+  background: var(--mantine-color-body);
+}
+
+html:has(.next-step) {
+  scroll-padding-bottom: 96px;
 }

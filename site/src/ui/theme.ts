@@ -66,6 +66,7 @@ export const theme = createTheme({
     ActionIcon: { defaultProps: { size: 44, radius: 'xl', variant: 'subtle', color: 'quiet' } },
     Badge: { defaultProps: { variant: 'light', size: 'lg', tt: 'none', fw: 500, lts: 0 } },
     Alert: { defaultProps: { radius: 'lg' } },
+    NavLink: { defaultProps: { color: 'accent', variant: 'light' } },
     Paper: { defaultProps: { radius: 'lg' } },
     Modal: {
       defaultProps: {

@@ -1,8 +1,9 @@
 import { useDebouncedCallback } from '@mantine/hooks';
 import { useMutation } from '@tanstack/react-query';
-import { useId, useState } from 'react';
-import { useBeforeUnload } from 'react-router';
+import { useEffect, useId, useState } from 'react';
+import { useBeforeUnload, useBlocker } from 'react-router';
 import { ANNOUNCE_ERROR } from '../api/query-client';
+import { confirmFirst } from './dialogs';
 
 export interface Autosave<Value> {
   state: 'untouched' | 'saving' | 'saved' | 'invalid' | 'failed';
@@ -25,9 +26,22 @@ export function useAutosave<Value>(save: (value: Value) => Promise<unknown>): Au
 
   const sent = { idle: 'untouched', pending: 'saving', success: 'saved', error: 'failed' } as const;
   const state = unsent ?? sent[request.status];
-  useBeforeUnload((event) => {
-    if (state === 'saving' || state === 'failed') event.preventDefault();
-  });
+  const isStuck = state === 'invalid' || state === 'failed';
+  useBeforeUnload((event) => (isStuck || state === 'saving') && event.preventDefault());
+
+  const { proceed } = useBlocker(isStuck);
+  useEffect(() => {
+    if (!proceed) return;
+    const text = 'Your last changes are not saved, and will be lost.';
+    confirmFirst({
+      title: 'Leave this page?',
+      text,
+      action: 'Leave',
+      wayOut: 'Stay',
+      danger: true,
+      run: proceed,
+    });
+  }, [proceed]);
 
   return {
     state,
