@@ -49,6 +49,7 @@ create table bookings (
   start timestamptz not null,
   "end" timestamptz not null check ("end" > start),
   status booking_status not null,
+  -- Cleared on confirmation, so a cancelled booking that has one was only ever a hold.
   hold_expires_at timestamptz,
   -- The price and terms as they stood when it was booked.
   price_minor integer not null,
@@ -58,6 +59,7 @@ create table bookings (
   late_cancel_refund_pct integer not null,
   paid_minor integer not null default 0 check (paid_minor >= 0),
   package_credit_id uuid,
+  credit_restored boolean not null default false,
   cancel_reason cancel_reason,
   -- The share of what was paid that goes back: none until it is cancelled or missed.
   refund_pct integer not null default 0,
@@ -95,10 +97,11 @@ $$;
 
 -- Changes to one practice's diary and money go one at a time, so racing requests cannot deadlock on the
 -- constraint or spend a credit twice. Lapsed holds are cleared first, whoever made them.
-create function lock_diary() returns void language sql security definer set search_path = public as $$
-  select pg_advisory_xact_lock(hashtextextended('diary ' || scope_practice(), 0));
+create function lock_diary(practice uuid default scope_practice()) returns void
+language sql security definer set search_path = public as $$
+  select pg_advisory_xact_lock(hashtextextended('diary ' || practice, 0));
   update bookings set status = 'cancelled', cancel_reason = 'hold_ended', refund_pct = 100
-  where practice_id = scope_practice() and status = 'pending_payment' and hold_expires_at <= scope_now();
+  where practice_id = practice and status = 'pending_payment' and hold_expires_at <= scope_now();
 $$;
 
 -- A next session that the practitioner proposed. It holds nothing.

@@ -31,10 +31,11 @@ export const bookingSchema = agreementSchema.extend({
   status: z.enum(bookingStatuses),
   callId: z.string(),
   termsAcceptedAt: z.string(),
-  /** Set while the status is pending_payment. */
+  /** Null once the booking has been confirmed. */
   holdExpiresAt: z.string().nullable(),
   cancelReason: z.enum(cancelReasons).nullable(),
   packageCreditId: z.string().nullable(),
+  creditRestored: z.boolean(),
   /** All that was paid. Refunds do not lower it. */
   paidMinor: z.number(),
   /** What the client says they have paid, and staff have not yet marked as received. */

@@ -5,6 +5,8 @@ export interface CancellationTerms {
   lateCancelRefundPct: number;
 }
 
+export type PaidWith = 'money' | 'credit' | 'nothing';
+
 export const BALANCE_DUE_HOURS = 24;
 
 /** The last moment at which a client can cancel for a full refund, or move the session. */
@@ -32,7 +34,7 @@ function lateRefundInWords(percent: number): string {
 }
 
 /** The terms as sentences, for the review screen, the confirmation mail and the practice's settings. */
-export function termsInWords(terms: CancellationTerms, paidWith: 'money' | 'credit' | 'nothing'): string[] {
+export function termsInWords(terms: CancellationTerms, paidWith: PaidWith): string[] {
   const early = `Cancel or move ${noticeInWords(terms.cancellationHours)}`;
   const late = 'If you cancel later or miss the session';
   if (paidWith === 'nothing') return [`${early}.`, 'After that you can still cancel, at no cost.'];

@@ -1,4 +1,4 @@
-import { type CancellationTerms, isPastCutoff } from '../booking/terms';
+import { type CancellationTerms, isPastCutoff, type PaidWith } from '../booking/terms';
 
 /** A share of an amount, rounded half up, in whole numbers throughout. */
 export function percentOf(amountMinor: number, percent: number): number {
@@ -36,4 +36,9 @@ export function unpaidMinor(account: Account): number {
 export function refundOwed(account: Account, refundPct: number): number {
   const towardsCharge = Math.min(account.paidMinor, chargeOf(account));
   return account.paidMinor - towardsCharge + percentOf(towardsCharge, refundPct);
+}
+
+export function paidWith(booking: Omit<Account, 'paidMinor'>): PaidWith {
+  if (booking.packageCreditId) return 'credit';
+  return booking.priceMinor > 0 ? 'money' : 'nothing';
 }

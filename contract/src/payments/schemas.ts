@@ -31,8 +31,10 @@ export type Payment = z.infer<typeof paymentSchema>;
 /** Names what is being paid for. The server decides the amount. */
 export const paymentIntentSchema = z
   .object({
+    /** Made on the device, so that a repeated request gives the same payment. */
+    id: idField.optional(),
     bookingId: idField.optional(),
-    /** For a booking. Without it: the deposit if there is one, else the price; once confirmed, the balance. */
+    /** For a booking. Without it: the deposit if there is one, else the price. */
     kind: z.enum(['deposit', 'full', 'balance', 'package']).optional(),
     packageId: idField.optional(),
     clientProfileId: idField.optional(),

@@ -1,5 +1,5 @@
 import { Temporal } from 'temporal-polyfill';
-import type { WeeklyHours } from '@hypno/contract/booking/hours';
+import type { TimeOff, WeeklyHours } from '@hypno/contract/booking/hours';
 import { BOOKING_HORIZON_DAYS, type Span } from '@hypno/contract/booking/slots';
 
 const inZone = (instant: string | number, timezone: string): Temporal.ZonedDateTime =>
@@ -13,6 +13,16 @@ export function atPracticeTime(date: string | Temporal.PlainDate, time: string, 
       ? day.add({ days: 1 }).toZonedDateTime(timeZone)
       : day.toZonedDateTime({ timeZone, plainTime: time });
   return moment.epochMilliseconds;
+}
+
+export function timeOffSpan(
+  off: Pick<TimeOff, 'firstDate' | 'lastDate' | 'from' | 'to'>,
+  timezone: string,
+): Span {
+  return {
+    start: atPracticeTime(off.firstDate, off.from, timezone),
+    end: atPracticeTime(off.lastDate, off.to, timezone),
+  };
 }
 
 export function practiceOffsetMin(instant: string | number, timezone: string): number {
