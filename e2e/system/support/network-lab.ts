@@ -13,7 +13,7 @@ import { freePort, startDaemon } from './processes';
 const SUBNET = '198.51.100';
 export const HUB_ADDRESS = `${SUBNET}.1`;
 const TURN_PORT = 3478;
-const TURN_CONFIG = fileURLToPath(new URL('../../../deploy/turnserver.conf', import.meta.url));
+const TURN_CONFIG = fileURLToPath(new URL('../../../deploy/turnserver.conf.example', import.meta.url));
 const HUB_PORTS = 4;
 
 // A cut drops IP and lets ARP through: the phone keeps its link and is told nothing, as in a tunnel.

@@ -19,16 +19,21 @@ function publicUrlFrom(typed: string): URL {
 async function confirmCopied(key: string): Promise<void> {
   const terminal = createInterface(process.stdin, process.stdout);
   let answer = await terminal.question('When it is safe, paste the key back from your copy: ');
-  while (answer.trim() !== key) answer = await terminal.question('That is not the same key. Paste it again: ');
+  while (answer.trim() !== key)
+    answer = await terminal.question('That is not the same key. Paste it again: ');
   terminal.close();
 }
 
-export async function init(address: string, { settings = SETTINGS_FILE }: { settings?: string }): Promise<void> {
+export async function init(
+  address: string,
+  { settings = SETTINGS_FILE }: { settings?: string },
+): Promise<void> {
   const { origin, hostname } = publicUrlFrom(address);
   const settingsFile = path.resolve(settings);
   const turnFile = path.join(path.dirname(settingsFile), 'turnserver.conf');
   const taken = [settingsFile, turnFile].find(existsSync);
-  if (taken) throw new SetupError(`${taken} already exists. It may hold a key in use, so nothing was written.`);
+  if (taken)
+    throw new SetupError(`${taken} already exists. It may hold a key in use, so nothing was written.`);
 
   const values: Record<string, string> = {
     PUBLIC_URL: origin,
@@ -38,8 +43,11 @@ export async function init(address: string, { settings = SETTINGS_FILE }: { sett
     POSTGRES_PASSWORD: newSecret(),
   };
   const template = (name: string): Promise<string> => readFile(path.join(DEPLOY_DIR, name), 'utf8');
-  const filledIn = (await template('practice.env.example')).replace(/^(\w+)=$/gm, (line, name) => line + (values[name] ?? ''));
-  const turn = `${await template('turnserver.conf')}\nrealm=${hostname}\nstatic-auth-secret=${values.TURN_SECRET}\n`;
+  const filledIn = (await template('practice.env.example')).replace(
+    /^(\w+)=$/gm,
+    (line, name) => line + (values[name] ?? ''),
+  );
+  const turn = `${await template('turnserver.conf.example')}\nrealm=${hostname}\nstatic-auth-secret=${values.TURN_SECRET}\n`;
 
   await mkdir(path.dirname(settingsFile), { recursive: true });
   await writeFile(settingsFile, filledIn, { mode: 0o600, flag: 'wx', flush: true });
