@@ -1,6 +1,6 @@
 import type { BookingStatus } from '../booking/status';
 import type { Reply } from '../reply';
-import type { IceServer, JoinRequest, Side, Signal } from './schemas';
+import type { IceServer, JoinRequest, RoomRequest, Side, Signal } from './schemas';
 
 /** A place in the room. It outlives a dropped socket, so that media which still flows is left alone. */
 export interface Seat {
@@ -19,7 +19,7 @@ export interface RoomState {
   seats: Record<Side, Seat | null>;
 }
 
-type RoomCommand = (request: { bookingId: string }, reply: (result: Reply<RoomState>) => void) => void;
+type RoomCommand = (request: RoomRequest, reply: (result: Reply<RoomState>) => void) => void;
 
 export interface CallClientEvents {
   'room:join': (

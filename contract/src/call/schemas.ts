@@ -53,9 +53,6 @@ export const roomDetailsSchema = z.object({
   clientName: z.string(),
   practitionerName: z.string(),
   missingFormIds: z.array(idField),
-  /** The client's latest answers, which may be from an earlier session. */
-  checkIn: checkInSchema.nullable(),
-  checkedIn: z.boolean(),
   practitioner: whereaboutsSchema,
 });
 export type RoomDetails = z.infer<typeof roomDetailsSchema>;
@@ -70,9 +67,15 @@ export const arrivalSchema = z.object({
 });
 export type Arrival = z.infer<typeof arrivalSchema>;
 
-export const roomRequestSchema = z.object({ bookingId: idField });
+export const roomRequestSchema = z.object({
+  bookingId: idField,
+  /** The sitting that the sender meant. A request that arrives in a later one changes nothing. */
+  sitting: z.int().optional(),
+});
+export type RoomRequest = z.infer<typeof roomRequestSchema>;
 
-export const joinRequestSchema = roomRequestSchema.extend({
+export const joinRequestSchema = z.object({
+  bookingId: idField,
   /** Made on the device each time that its user enters, and repeated when its socket reconnects. */
   attempt: z.string().regex(/^[\w-]{8,64}$/),
   /** `resume` never displaces another device, `enter` asks first, and `takeOver` has asked. */

@@ -75,7 +75,7 @@ export class CallRunner {
   }
 
   command(command: RoomCommand): Promise<void> {
-    return this.line.command(command);
+    return this.line.command(command, this.snapshot.call.room?.sitting);
   }
 
   leave(): void {

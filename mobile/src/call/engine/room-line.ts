@@ -2,6 +2,7 @@ import type { CallClientEvents, CallServerEvents, RoomState } from '@hypno/contr
 import type { IceServer, JoinRequest, Signal } from '@hypno/contract/call/schemas';
 import type { Problem } from '@hypno/contract/reply';
 import type { Socket } from 'socket.io-client';
+import { abandonAttempt, retryPromptly } from '@/api/prompt-retries';
 
 export type CallSocket = Socket<CallServerEvents, CallClientEvents>;
 export type RoomCommand = 'room:leave' | 'room:admit' | 'room:send-back' | 'call:end';
@@ -42,8 +43,7 @@ export class RoomLine {
     }
     socket.on('call:signal', (signal) => this.onceSeated(() => listener.onSignal(signal)));
     socket.on('room:replaced', () => listener.onReplaced());
-    // Short tries catch a network the moment that it is back; a long one now and then suits a slow one.
-    socket.io.on('reconnect_attempt', (count) => socket.io.timeout(count % 4 === 0 ? 4000 : 1500));
+    retryPromptly(socket);
     socket.connect();
   }
 
@@ -62,9 +62,9 @@ export class RoomLine {
   }
 
   /** Rejects with a message that is fit to show. */
-  async command(command: RoomCommand): Promise<void> {
-    const { bookingId } = this.request;
-    const sent = this.seated ? this.socket.timeout(REPLY_MS).emitWithAck(command, { bookingId }) : undefined;
+  async command(command: RoomCommand, sitting?: number): Promise<void> {
+    const request = { bookingId: this.request.bookingId, sitting };
+    const sent = this.seated ? this.socket.timeout(REPLY_MS).emitWithAck(command, request) : undefined;
     const reply = await sent?.catch(() => undefined);
     if (!reply) throw new Error('That needs a connection. Try again in a moment.');
     if (!reply.ok) throw new Error(reply.message);
@@ -76,6 +76,7 @@ export class RoomLine {
     clearTimeout(this.retry);
     this.socket.off();
     this.socket.disconnect();
+    abandonAttempt(this.socket);
   }
 
   /** The server may speak before it answers the join, whose answer a peer connection needs. */
