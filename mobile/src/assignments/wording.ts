@@ -3,26 +3,14 @@ import { percentHeard } from '@hypno/contract/assignments/ranges';
 import type { Schedule } from '@hypno/contract/assignments/schedule';
 import type { Assignment } from '@hypno/contract/assignments/schemas';
 import { askedOccurrences, occurrenceOn } from '@hypno/contract/assignments/status';
-import { format, parseISO } from 'date-fns';
+import { formatDay } from '@/ui/time';
 
 export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
-/** "today", "tomorrow" and "yesterday", otherwise "Mon 8 Mar". */
+/** For the middle of a sentence: "today", "tomorrow" and "yesterday", otherwise "Mon 8 Mar". */
 export function nameDay(day: string, today: string): string {
-  const nearby = ['yesterday', 'today', 'tomorrow'][daysBetween(today, day) + 1];
-  return nearby ?? format(parseISO(day), day.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'd MMM yyyy');
-}
-
-export function capitalise(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-/** "4:05", or "1:04:05" from an hour up. */
-export function clockTime(totalSec: number): string {
-  const whole = Math.max(0, Math.floor(totalSec));
-  const [hours, minutes, seconds] = [Math.floor(whole / 3600), Math.floor(whole / 60) % 60, whole % 60];
-  const pad = (part: number): string => String(part).padStart(2, '0');
-  return hours > 0 ? `${hours}:${pad(minutes)}:${pad(seconds)}` : `${minutes}:${pad(seconds)}`;
+  const name = formatDay(day, today);
+  return Math.abs(daysBetween(today, day)) <= 1 ? name.toLowerCase() : name;
 }
 
 export function describeLength(durationSec: number | null): string {
@@ -49,4 +37,8 @@ export function countDone(assignment: Assignment): { done: number; asked: number
 
 export function percentOn(assignment: Assignment, day: string): number {
   return percentHeard(occurrenceOn(assignment, day)?.heard ?? [], assignment.durationSec ?? 0);
+}
+
+export function describeEnding(endsAsleep: boolean): string {
+  return endsAsleep ? 'Ends in sleep' : 'Ends awake';
 }

@@ -4,6 +4,7 @@ import {
   setAudioModeAsync,
   useAudioRecorder,
 } from 'expo-audio';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo } from 'react';
 import { keepAudio } from './own-audio';
 import { levelFromDecibels, type VoiceRecorder } from './own-audio-types';
@@ -17,6 +18,8 @@ const SPEECH = {
 };
 
 export function useVoiceRecorder(): VoiceRecorder {
+  // A phone that locks itself would stop the recording.
+  useKeepAwake();
   const recorder = useAudioRecorder(SPEECH);
   return useMemo(
     () => ({

@@ -1,6 +1,6 @@
 import { DAY_TURNS_AT_HOUR, eachDay, shiftDay } from '@hypno/contract/assignments/days';
 import type { Assignment } from '@hypno/contract/assignments/schemas';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { agendaOf } from './agenda';
 
 // iOS holds 64 notifications in all, which these share with session reminders.

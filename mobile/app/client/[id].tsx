@@ -1,0 +1,1 @@
+export { ClientProfileScreen as default } from '@/assignments/progress/ClientProfileScreen';

@@ -1,0 +1,100 @@
+import type { Assignment } from '@hypno/contract/assignments/schemas';
+import { occurrenceOn } from '@hypno/contract/assignments/status';
+import { Redirect, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { colors } from '@/ui/theme';
+import { DownloadButton } from '../downloads/DownloadButton';
+import { useDownloads } from '../downloads/download-store';
+import { OwnAssignment } from '../OwnAssignment';
+import { PractitionerNote } from '../PractitionerNote';
+import { useListeningDay } from '../queries';
+import { describeEnding, describeLength } from '../wording';
+import { AfterRating } from './AfterRating';
+import { BeforeRating } from './BeforeRating';
+import { Halo } from './Halo';
+import type { PlaybackState } from './playback';
+import { cue, dropIfIdle, usePlayer } from './player-store';
+import { Scrubber } from './Scrubber';
+import { SAFETY_WARNING, startListening } from './start-listening';
+import { Transport } from './Transport';
+
+export function PlayerScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <OwnAssignment id={id}>
+      {(assignment) =>
+        assignment.kind === 'recording' ? <Player key={id} assignment={assignment} /> : <Redirect href={`/activity/${id}`} />
+      }
+    </OwnAssignment>
+  );
+}
+
+function describeMoment(assignment: Assignment, state: PlaybackState['state'], today: string): string {
+  const isDone = Boolean(occurrenceOn(assignment, today)?.completedAt);
+  const done = assignment.repeat ? 'Done for today' : 'Completed';
+  if (state !== 'ended')
+    return `${describeEnding(assignment.endsAsleep)} · ${isDone ? done : describeLength(assignment.durationSec)}`;
+  const farewell = assignment.endsAsleep ? 'Sleep well' : 'Take your time';
+  return isDone ? `${done}. ${farewell}.` : `${farewell}.`;
+}
+
+function Player({ assignment }: { assignment: Assignment }): ReactNode {
+  const mine = ({ current }: { current: PlaybackState | null }): PlaybackState | null =>
+    current?.assignment.id === assignment.id ? current : null;
+  const state = usePlayer((player) => mine(player)?.state ?? 'cued');
+  const problem = usePlayer((player) => mine(player)?.problem);
+  const mediaKey = assignment.mediaKey ?? '';
+  const downloadFailed = useDownloads((downloads) => downloads[mediaKey]?.state === 'failed');
+  const [ratingBefore, setRatingBefore] = useState<number | null>(null);
+  const today = useListeningDay();
+  const { height } = useWindowDimensions();
+
+  useFocusEffect(useCallback(() => cue(assignment), [assignment]));
+  useFocusEffect(useCallback(() => dropIfIdle, []));
+
+  const onPlay = (): void => void startListening(assignment, state === 'cued' ? ratingBefore : undefined);
+  const asksAfter = state === 'ended' && !assignment.endsAsleep;
+  const controls = (
+    <View className="gap-3">
+      <Scrubber assignment={assignment} />
+      <Transport
+        assignment={assignment}
+        sounding={state === 'playing' || state === 'loading'}
+        inviting={state === 'cued'}
+        onPlay={onPlay}
+      />
+      <View className="flex-row items-center justify-center gap-1.5 py-2">
+        <WarningIcon size={14} color={colors.muted} />
+        <Text variant="small" maxFontSizeMultiplier={1.4} className="shrink">
+          {SAFETY_WARNING}
+        </Text>
+      </View>
+    </View>
+  );
+
+  return (
+    <Screen action={<DownloadButton assignment={assignment} />} footer={controls}>
+      <View className="grow items-center justify-center gap-2">
+        <Halo item={assignment} breathing={state === 'playing'} size={Math.min(320, height * (asksAfter ? 0.16 : 0.33))} />
+        <Text variant="title" numberOfLines={3} className="text-center font-medium">
+          {assignment.title}
+        </Text>
+        <Text variant="detail" aria-live="polite" className="text-center">
+          {describeMoment(assignment, state, today)}
+        </Text>
+        {state === 'cued' && <BeforeRating value={ratingBefore} onChange={setRatingBefore} />}
+      </View>
+      {problem ? <Notice tone="warning" message={problem} /> : null}
+      {downloadFailed && !problem && state === 'cued' && (
+        <Notice message="The download did not finish. You can still listen while you are online." />
+      )}
+      {state === 'cued' && <PractitionerNote assignment={assignment} />}
+      {asksAfter && <AfterRating assignments={[assignment]} />}
+    </Screen>
+  );
+}
