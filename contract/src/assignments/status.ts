@@ -35,3 +35,8 @@ export function statusOf(
 export function isOpen({ status }: Pick<Assignment, 'status'>): boolean {
   return status === 'assigned' || status === 'in_progress';
 }
+
+/** Open or paused: the same item cannot be assigned again meanwhile. */
+export function isRunning(assignment: Pick<Assignment, 'status'>): boolean {
+  return isOpen(assignment) || assignment.status === 'paused';
+}

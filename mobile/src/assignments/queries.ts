@@ -1,5 +1,6 @@
 import { listeningDay } from '@hypno/contract/assignments/days';
 import type { Assignment, AssignmentList, Progress, ProgressQuery } from '@hypno/contract/assignments/schemas';
+import type { ClientSummary } from '@hypno/contract/clients/directory';
 import { MINUTE } from '@hypno/contract/time';
 import type { Topic } from '@hypno/contract/topics';
 import { useMemo } from 'react';
@@ -75,4 +76,8 @@ export function useOwnAssignment(id: string): Loaded<Assignment> {
   const found = listed ?? single.data;
   const data = useMemo(() => found && addLocal(found), [found, addLocal]);
   return { data, error: listed ? list.error : single.error, refetch: single.refetch };
+}
+
+export function useClient(id: string): Loaded<ClientSummary> {
+  return api.useQuery('get', '/clients/{id}', { params: { path: { id } } }, { meta: { topics: ['clients'] } });
 }

@@ -23,8 +23,8 @@ export interface VoiceRecorder {
   pause: () => void;
   resume: () => void;
   finish: () => Promise<OwnAudio>;
-  /** Loudness from 0 to 1. */
-  level: () => number;
+  /** The length so far, and the loudness now from 0 to 1. */
+  read: () => { seconds: number; level: number };
 }
 
 export function levelFromDecibels(decibels: number): number {

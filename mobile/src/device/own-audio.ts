@@ -45,3 +45,7 @@ export async function discardAudio(audio: OwnAudio): Promise<void> {
   const file = await keptFile(audio);
   if (file.exists) file.delete();
 }
+
+export async function discardAllAudio(): Promise<void> {
+  (await privateFolder(FOLDER)).delete();
+}

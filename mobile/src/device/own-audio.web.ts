@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { createStore, del, get, set } from 'idb-keyval';
+import { clear, createStore, del, get, set } from 'idb-keyval';
 import type { AudioUpload, OwnAudio, UploadReply } from './own-audio-types';
 
 const store = createStore('own-audio', 'audio');
@@ -46,4 +46,8 @@ export async function uploadAudio(
 
 export function discardAudio({ id }: OwnAudio): Promise<void> {
   return del(id, store);
+}
+
+export function discardAllAudio(): Promise<void> {
+  return clear(store);
 }

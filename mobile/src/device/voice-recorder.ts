@@ -42,7 +42,10 @@ export function useVoiceRecorder(): VoiceRecorder {
         if (!recorder.uri) throw new Error('Nothing was recorded.');
         return keepAudio(recorder.uri, 'recording.m4a');
       },
-      level: () => levelFromDecibels(recorder.getStatus().metering ?? -Infinity),
+      read() {
+        const { durationMillis, metering = -Infinity } = recorder.getStatus();
+        return { seconds: durationMillis / 1000, level: levelFromDecibels(metering) };
+      },
     }),
     [recorder],
   );

@@ -26,8 +26,15 @@ function createRecorder(): VoiceRecorder & { release: () => void } {
       take = { recorder, context, meter };
       return true;
     },
-    pause: () => take?.recorder.pause(),
-    resume: () => take?.recorder.resume(),
+    // The meter's clock stops and starts with the recorder, and so gives the length.
+    pause() {
+      take?.recorder.pause();
+      void take?.context.suspend();
+    },
+    resume() {
+      take?.recorder.resume();
+      void take?.context.resume();
+    },
     async finish() {
       const recorder = take?.recorder;
       if (!recorder) throw new Error('Nothing was recorded.');
@@ -38,12 +45,12 @@ function createRecorder(): VoiceRecorder & { release: () => void } {
       release();
       return keepAudio(blob, 'recording');
     },
-    level() {
-      if (!take) return 0;
+    read() {
+      if (!take) return { seconds: 0, level: 0 };
       const samples = new Float32Array(take.meter.fftSize);
       take.meter.getFloatTimeDomainData(samples);
       const power = samples.reduce((total, sample) => total + sample * sample, 0) / samples.length;
-      return levelFromDecibels(10 * Math.log10(power));
+      return { seconds: take.context.currentTime, level: levelFromDecibels(10 * Math.log10(power)) };
     },
     release,
   };

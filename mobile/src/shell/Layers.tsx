@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { PlayerLayer } from '@/assignments/PlayerLayer';
 import { useDock } from '@/ui/frame';
 
 /** What outlives any one screen. Its bars rest above the tab bar or the screen's footer. */
@@ -20,7 +21,7 @@ export function Layers(): ReactNode {
 
         {/* keep this line between the two */}
 
-        {/* assignments: <PlayerLayer /> */}
+        <PlayerLayer />
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 // Every kind of pending write is declared before the first screen, so that what a past run left is sent.
 
-// assignments
+import '@/assignments/assign/personal-recordings';
+import '@/assignments/device-work';
 
 // forms
 

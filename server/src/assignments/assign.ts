@@ -1,6 +1,6 @@
 import { type Schedule, scheduleProblem } from '@hypno/contract/assignments/schedule';
 import type { Assignment, AssignmentChange, NewAssignments } from '@hypno/contract/assignments/schemas';
-import { isOpen } from '@hypno/contract/assignments/status';
+import { isRunning } from '@hypno/contract/assignments/status';
 import type { Day } from '@hypno/contract/time';
 import { sql } from 'kysely';
 import { conflict, invalid, notFound } from '../platform/refusal';
@@ -28,7 +28,7 @@ async function refuseDuplicates(scope: Scope, client: AssignedClient, contentIte
   await sql`select pg_advisory_xact_lock(hashtextextended(${client.id}, 0))`.execute(scope.db);
   const { assignments } = await listAssignments(scope, client, 0);
   const running = assignments.find(
-    (it) => contentItemIds.includes(it.contentItemId) && (isOpen(it) || it.status === 'paused'),
+    (it) => contentItemIds.includes(it.contentItemId) && isRunning(it),
   );
   if (running) throw conflict('already_assigned', `“${running.title}” is already assigned. You can change it instead.`);
 }

@@ -1,20 +1,17 @@
 import { shiftDay } from '@hypno/contract/assignments/days';
 import { EVERY_DAY, type Schedule } from '@hypno/contract/assignments/schedule';
 
-export interface Preset {
-  label: string;
-  schedule: Schedule;
-}
+export const ANY_TIME: Schedule = { dueDate: null, repeat: null };
 
-export function presetsFrom(today: string): Preset[] {
-  const repeating = (weekdays: number[], days: number): Schedule => ({
-    dueDate: null,
-    repeat: { weekdays, endsOn: shiftDay(today, days - 1) },
+export function presetsFrom(today: string, forSleep: boolean): { label: string; schedule: Schedule }[] {
+  const everyDayFor = (days: number): { label: string; schedule: Schedule } => ({
+    label: forSleep ? `Nightly for ${days} days` : `Daily for ${days} days`,
+    schedule: { dueDate: null, repeat: { weekdays: EVERY_DAY, endsOn: shiftDay(today, days - 1) } },
   });
   return [
-    { label: 'Once', schedule: { dueDate: null, repeat: null } },
-    { label: 'Within a week', schedule: { dueDate: shiftDay(today, 7), repeat: null } },
-    { label: 'Daily for 7 days', schedule: repeating(EVERY_DAY, 7) },
-    { label: 'Daily for 21 days', schedule: repeating(EVERY_DAY, 21) },
+    { label: 'Once', schedule: ANY_TIME },
+    { label: 'Due in a week', schedule: { dueDate: shiftDay(today, 7), repeat: null } },
+    everyDayFor(7),
+    everyDayFor(21),
   ];
 }

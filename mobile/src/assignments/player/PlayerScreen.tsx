@@ -19,9 +19,8 @@ import { BeforeRating } from './BeforeRating';
 import { Halo } from './Halo';
 import type { PlaybackState } from './playback';
 import { cue, dropIfIdle, usePlayer } from './player-store';
-import { Scrubber } from './Scrubber';
 import { SAFETY_WARNING, startListening } from './start-listening';
-import { Transport } from './Transport';
+import { Position, Transport } from './Transport';
 
 export function PlayerScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -61,7 +60,7 @@ function Player({ assignment }: { assignment: Assignment }): ReactNode {
   const asksAfter = state === 'ended' && !assignment.endsAsleep;
   const controls = (
     <View className="gap-3">
-      <Scrubber assignment={assignment} />
+      <Position assignment={assignment} />
       <Transport
         assignment={assignment}
         sounding={state === 'playing' || state === 'loading'}

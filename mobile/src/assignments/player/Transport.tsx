@@ -7,9 +7,23 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/ui/Text';
 import { colors, tint } from '@/ui/theme';
-import { pause, skip, SKIP_SEC } from './player-store';
+import { Scrubber } from '../Scrubber';
+import { pause, placeToResume, seek, skip, SKIP_SEC, usePlayer } from './player-store';
 
 const pressable = 'items-center justify-center rounded-full active:scale-96 active:opacity-70';
+
+export function Position({ assignment }: { assignment: Assignment }): ReactNode {
+  const playedTo = usePlayer(({ current }) =>
+    current?.assignment.id === assignment.id ? Math.floor(current.positionSec) : undefined,
+  );
+  return (
+    <Scrubber
+      positionSec={playedTo ?? placeToResume(assignment)}
+      durationSec={assignment.durationSec ?? 1}
+      onSeek={(positionSec) => seek(assignment, positionSec)}
+    />
+  );
+}
 
 function SkipButton({ assignment, seconds }: { assignment: Assignment; seconds: number }): ReactNode {
   const Glyph = seconds < 0 ? ArrowCounterClockwiseIcon : ArrowClockwiseIcon;

@@ -1,21 +1,22 @@
-import type { Assignment } from '@hypno/contract/assignments/schemas';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from '@/ui/Text';
 import { formatSeconds } from '@/ui/time';
-import { placeToResume, seek, skip, SKIP_SEC, usePlayer } from './player-store';
+import { SKIP_SEC } from './player/player-store';
 
 const TIME = { fontVariant: ['tabular-nums' as const] };
 
-export function Scrubber({ assignment }: { assignment: Assignment }): ReactNode {
-  const durationSec = assignment.durationSec ?? 1;
-  const playedTo = usePlayer(({ current }) =>
-    current?.assignment.id === assignment.id ? Math.floor(current.positionSec) : undefined,
-  );
+interface ScrubberProps {
+  positionSec: number;
+  durationSec: number;
+  onSeek: (positionSec: number) => void;
+}
+
+export function Scrubber({ positionSec, durationSec, onSeek }: ScrubberProps): ReactNode {
   const [width, setWidth] = useState(1);
   const [draggedTo, setDraggedTo] = useState<number>();
-  const shownSec = Math.min(draggedTo ?? playedTo ?? placeToResume(assignment), durationSec);
+  const shownSec = Math.min(draggedTo ?? positionSec, durationSec);
   const left = `${(shownSec * 100) / durationSec}%` as const;
 
   const secondAt = ({ x }: { x: number }): number => Math.round(Math.min(Math.max(x / width, 0), 1) * durationSec);
@@ -23,11 +24,11 @@ export function Scrubber({ assignment }: { assignment: Assignment }): ReactNode 
     .runOnJS(true)
     .activeOffsetX([-2, 2])
     .onUpdate((touch) => setDraggedTo(secondAt(touch)))
-    .onEnd((touch) => seek(assignment, secondAt(touch)))
+    .onEnd((touch) => onSeek(secondAt(touch)))
     .onFinalize(() => setDraggedTo(undefined));
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onEnd((touch) => seek(assignment, secondAt(touch)));
+    .onEnd((touch) => onSeek(secondAt(touch)));
 
   return (
     <View className="px-2">
@@ -42,7 +43,7 @@ export function Scrubber({ assignment }: { assignment: Assignment }): ReactNode 
           aria-valuetext={`${formatSeconds(shownSec)} of ${formatSeconds(durationSec)}`}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) =>
-            skip(assignment, nativeEvent.actionName === 'increment' ? SKIP_SEC : -SKIP_SEC)
+            onSeek(positionSec + (nativeEvent.actionName === 'increment' ? SKIP_SEC : -SKIP_SEC))
           }
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           className="h-11 justify-center"
