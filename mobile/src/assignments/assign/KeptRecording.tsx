@@ -1,4 +1,3 @@
-import { MAX_TITLE_LENGTH } from '@hypno/contract/library/limits';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ownAudioUri } from '@/device/own-audio';
@@ -10,11 +9,23 @@ import { Field } from '@/ui/Field';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { describeEnding } from '../wording';
-import { dropRecording, keepRecording, uploadWrites, useUploadProgress, type PersonalRecording } from './personal-recordings';
+import {
+  dropRecording,
+  keepRecording,
+  uploadWrites,
+  useUploadProgress,
+  type PersonalRecording,
+} from './personal-recordings';
 import { PreviewButton, stopPreview } from './PreviewButton';
 
 /** A personal recording on its way from this device to the library: named, then uploaded. */
-export function KeptRecording({ recording, onUpload }: { recording: PersonalRecording; onUpload: () => void }): ReactNode {
+export function KeptRecording({
+  recording,
+  onUpload,
+}: {
+  recording: PersonalRecording;
+  onUpload: () => void;
+}): ReactNode {
   const { audio, title, ending, practiceId } = recording;
   const write = uploadWrites.usePending().find(({ key }) => key === audio.id);
   const share = useUploadProgress((uploads) => uploads[audio.id]);
@@ -30,7 +41,15 @@ export function KeptRecording({ recording, onUpload }: { recording: PersonalReco
 
   async function discard(): Promise<void> {
     const message = 'It has not been uploaded, and this app’s copy will be erased.';
-    if (!(await confirm({ title: 'Discard this recording?', message, confirmLabel: 'Discard', destructive: true }))) return;
+    if (
+      !(await confirm({
+        title: 'Discard this recording?',
+        message,
+        confirmLabel: 'Discard',
+        destructive: true,
+      }))
+    )
+      return;
     stopPreview();
     await uploadWrites.discard(audio.id);
     await dropRecording(recording);
@@ -41,7 +60,9 @@ export function KeptRecording({ recording, onUpload }: { recording: PersonalReco
       <Card>
         <Text variant="label">{title}</Text>
         <ProgressBar value={share} label={`Uploading ${title}`} />
-        <Text variant="detail">{share < 1 ? `Uploading, ${Math.floor(share * 100)}%` : 'Preparing the audio…'}</Text>
+        <Text variant="detail">
+          {share < 1 ? `Uploading, ${Math.floor(share * 100)}%` : 'Preparing the audio…'}
+        </Text>
       </Card>
     );
   }
@@ -53,7 +74,12 @@ export function KeptRecording({ recording, onUpload }: { recording: PersonalReco
         </Text>
         <PreviewButton id={audio.id} title={title} findUri={() => ownAudioUri(audio)} />
       </View>
-      <Field label="Title" value={title} error={titleError} maxLength={MAX_TITLE_LENGTH} onChangeText={(text) => keepRecording({ ...recording, title: text })} />
+      <Field
+        label="Title"
+        value={title}
+        error={titleError}
+        onChangeText={(text) => keepRecording({ ...recording, title: text })}
+      />
       <View role="radiogroup" aria-label="How it ends" className="flex-row flex-wrap gap-2">
         {(['awake', 'asleep'] as const).map((option) => (
           <ChoiceChip

@@ -1,4 +1,4 @@
-import { MAX_RECORDING_BYTES, MAX_TITLE_LENGTH } from '@hypno/contract/library/limits';
+import { MAX_RECORDING_BYTES } from '@hypno/contract/library/limits';
 import { FileAudioIcon } from 'phosphor-react-native/src/icons/FileAudio';
 import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
 import { useState, type ReactNode } from 'react';
@@ -24,7 +24,9 @@ interface PersonalRecordingsProps {
 
 export function PersonalRecordings({ clientProfileId, onUpload }: PersonalRecordingsProps): ReactNode {
   const practiceId = useIdentity().practice.id;
-  const kept = usePersonalRecordings().kept.filter((recording) => recording.clientProfileId === clientProfileId);
+  const kept = usePersonalRecordings().kept.filter(
+    (recording) => recording.clientProfileId === clientProfileId,
+  );
   const [recording, setRecording] = useState(false);
 
   const keep = (audio: OwnAudio, title: string): void =>
@@ -34,7 +36,7 @@ export function PersonalRecordings({ clientProfileId, onUpload }: PersonalRecord
     try {
       const audio = await pickAudio();
       if (!audio) return;
-      if (audio.bytes <= MAX_RECORDING_BYTES) return keep(audio, audio.fileName.replace(/\.\w+$/, '').slice(0, MAX_TITLE_LENGTH));
+      if (audio.bytes <= MAX_RECORDING_BYTES) return keep(audio, audio.fileName.replace(/\.\w+$/, ''));
       toast('A recording can be up to 1 GB, and that file is larger.', { tone: 'danger' });
       await discardAudio(audio);
     } catch {
@@ -42,7 +44,8 @@ export function PersonalRecordings({ clientProfileId, onUpload }: PersonalRecord
     }
   }
 
-  const record = (): void => (callIsLive() ? toast('You can record once the call has ended.') : setRecording(true));
+  const record = (): void =>
+    callIsLive() ? toast('You can record once the call has ended.') : setRecording(true);
 
   return (
     <Section title="For this client only">
@@ -50,8 +53,22 @@ export function PersonalRecordings({ clientProfileId, onUpload }: PersonalRecord
         <KeptRecording key={each.audio.id} recording={each} onUpload={() => onUpload(each.audio.id)} />
       ))}
       <View className="flex-row flex-wrap gap-2">
-        <Button small variant="secondary" className="grow" icon={MicrophoneIcon} label="Record" onPress={record} />
-        <Button small variant="secondary" className="grow" icon={FileAudioIcon} label="Pick a file" onPress={() => void pick()} />
+        <Button
+          small
+          variant="secondary"
+          className="grow"
+          icon={MicrophoneIcon}
+          label="Record"
+          onPress={record}
+        />
+        <Button
+          small
+          variant="secondary"
+          className="grow"
+          icon={FileAudioIcon}
+          label="Pick a file"
+          onPress={() => void pick()}
+        />
       </View>
       {recording && (
         <RecorderSheet
