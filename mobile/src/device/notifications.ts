@@ -10,12 +10,10 @@ const turns = new Mutex();
 
 // An open app shows its own badges, and must never sound during a session or a recording.
 Notifications.setNotificationHandler({
-  handleNotification: async ({ request }) => ({
-    shouldShowBanner: request.content.data?.evenWhileOpen === true,
-    shouldShowList: true,
-    shouldPlaySound: false,
-    shouldSetBadge: false,
-  }),
+  handleNotification: async ({ request }) => {
+    const shown = request.content.data?.evenWhileOpen === true;
+    return { shouldShowBanner: shown, shouldShowList: shown, shouldPlaySound: false, shouldSetBadge: false };
+  },
 });
 
 async function openChannel(): Promise<void> {
