@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dayField, idField, instantField } from '../fields';
+import { nextOffsetField, offsetQuery } from '../paging';
 import { bookingStatuses } from './status';
 
 export const cancelReasons = ['client', 'practice', 'hold_ended', 'payment_declined'] as const;
@@ -26,8 +27,6 @@ export const bookingSchema = agreementSchema.extend({
   serviceName: z.string(),
   start: z.string(),
   end: z.string(),
-  /** The practice's offset from UTC at the start, so that the app needs no zone tables. */
-  practiceOffsetMin: z.number(),
   status: z.enum(bookingStatuses),
   callId: z.string(),
   termsAcceptedAt: z.string(),
@@ -54,7 +53,7 @@ export type Booking = z.infer<typeof bookingSchema>;
 
 export const slotsQuerySchema = z.object({ serviceId: idField, clientProfileId: idField });
 
-export const slotSchema = z.object({ start: z.string(), end: z.string(), practiceOffsetMin: z.number() });
+export const slotSchema = z.object({ start: z.string(), end: z.string() });
 export type Slot = z.infer<typeof slotSchema>;
 export const slotsSchema = z.object({ slots: z.array(slotSchema) });
 
@@ -81,14 +80,16 @@ export type CancellationPreview = z.infer<typeof cancellationPreviewSchema>;
 /** The preview that the caller agreed to. If the outcome now differs, the server asks again with a 409. */
 export const cancellationSchema = cancellationPreviewSchema.partial();
 
-export const pageSchema = z.object({
-  offset: z.coerce.number().int().min(0).max(1_000_000).default(0),
+export const pageSchema = offsetQuery.extend({
   limit: z.coerce.number().int().min(1).max(200).default(50),
 });
 
-/** Oldest first, except for `past`. `from` and `to` are dates in practice time, both included. */
+/**
+ * Oldest first, except for `past`. `unpaid` is a live hold or a balance that is due. `from` and `to` are
+ * dates in practice time, both included.
+ */
 export const bookingsQuerySchema = pageSchema.extend({
-  when: z.enum(['upcoming', 'past']).optional(),
+  when: z.enum(['upcoming', 'past', 'unpaid']).optional(),
   clientProfileId: idField.optional(),
   practitionerId: idField.optional(),
   from: dayField.optional(),
@@ -96,7 +97,7 @@ export const bookingsQuerySchema = pageSchema.extend({
 });
 export const bookingsPageSchema = z.object({
   bookings: z.array(bookingSchema),
-  nextOffset: z.number().nullable(),
+  nextOffset: nextOffsetField,
 });
 
 export const newSuggestionSchema = z.object({ serviceId: idField, start: instantField });

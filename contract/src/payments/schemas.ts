@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { pageSchema } from '../booking/schemas';
 import { idField } from '../fields';
+import { nextOffsetField } from '../paging';
 
 export const paymentKinds = ['deposit', 'full', 'balance', 'package', 'refund'] as const;
 export const paymentStatuses = ['pending', 'succeeded', 'failed', 'refunded'] as const;
@@ -61,7 +62,7 @@ export const paymentsQuerySchema = pageSchema.extend({
 });
 export const paymentsPageSchema = z.object({
   payments: z.array(paymentSchema),
-  nextOffset: z.number().nullable(),
+  nextOffset: nextOffsetField,
 });
 
 export const paymentInstructionsSchema = z.object({

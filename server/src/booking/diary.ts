@@ -1,10 +1,10 @@
 import type { Slot } from '@hypno/contract/booking/schemas';
-import { availableWindows, freeSlots, type Span } from '@hypno/contract/booking/slots';
+import { availableWindows, freeSlots } from '@hypno/contract/booking/slots';
 import { DAY, type Instant, MINUTE, msBetween, shift } from '@hypno/contract/time';
 import { sql } from 'kysely';
 import { conflict, type Refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
-import { practiceOffsetMin, timeOffSpan, workingSpans } from './practice-time';
+import { timeOffSpan, workingSpans } from './practice-time';
 
 /** Comes first in any transaction that takes a slot or moves money. It also clears lapsed holds. */
 export async function lockDiary({ db }: Work, practiceId: string): Promise<void> {
@@ -30,9 +30,11 @@ export async function practiceTimezone({ db }: Work, practiceId: string): Promis
   return practice.timezone;
 }
 
-async function freeSpans(work: Work, wanted: Wanted, timezone: string): Promise<Span[]> {
+/** Four queries, however full the diary is. */
+export async function readSlots(work: Work, wanted: Wanted): Promise<Slot[]> {
   const { db, now } = work;
   const { practiceId, practitionerId } = wanted;
+  const timezone = await practiceTimezone(work, practiceId);
   const stillPractises = db
     .selectFrom('memberships')
     .select('id')
@@ -59,25 +61,11 @@ async function freeSpans(work: Work, wanted: Wanted, timezone: string): Promise<
     busy.rows.map(({ start, end }) => ({ start: Date.parse(start), end: Date.parse(end) })),
     wanted.durationMin,
     Date.parse(now),
-  );
-}
-
-const slotOf = ({ start, end }: Span, timezone: string): Slot => ({
-  start: new Date(start).toISOString(),
-  end: new Date(end).toISOString(),
-  practiceOffsetMin: practiceOffsetMin(start, timezone),
-});
-
-/** Four queries, however full the diary is. */
-export async function readSlots(work: Work, wanted: Wanted): Promise<Slot[]> {
-  const timezone = await practiceTimezone(work, wanted.practiceId);
-  return (await freeSpans(work, wanted, timezone)).map((span) => slotOf(span, timezone));
+  ).map(({ start, end }) => ({ start: new Date(start).toISOString(), end: new Date(end).toISOString() }));
 }
 
 export async function findSlot(work: Work, wanted: Wanted, start: Instant): Promise<Slot | undefined> {
-  const timezone = await practiceTimezone(work, wanted.practiceId);
-  const span = (await freeSpans(work, wanted, timezone)).find((free) => free.start === Date.parse(start));
-  return span && slotOf(span, timezone);
+  return (await readSlots(work, wanted)).find((slot) => msBetween(slot.start, start) === 0);
 }
 
 export async function requireSlot(work: Work, wanted: Wanted, start: Instant): Promise<Slot> {

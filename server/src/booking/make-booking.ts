@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Agreement, NewBooking } from '@hypno/contract/booking/schemas';
 import { HOLD_MIN } from '@hypno/contract/booking/slots';
 import { MINUTE, shift } from '@hypno/contract/time';
-import { readProfile } from '../clients/profiles';
+import { readOwnProfile } from '../clients/own-profile';
 import { spendCredit } from '../payments/credits';
 import { conflict, type Refusal } from '../platform/refusal';
 import type { Scope } from '../platform/scope';
@@ -11,7 +11,7 @@ import { lockBooking } from './change-status';
 import { confirmBooking } from './confirm';
 import { lockDiary, requireSlot, slotTaken } from './diary';
 import { watchHold } from './jobs';
-import { announceToParties, requireOwnProfile } from './parties';
+import { announceToParties } from './parties';
 import { readOfferedService } from './services';
 
 export const holdEnded = (): Refusal =>
@@ -32,8 +32,7 @@ async function currentAgreement(
 export async function makeBooking(scope: Scope, request: NewBooking): Promise<string> {
   const { db, practiceId, now } = scope;
   const { id, clientProfileId, serviceId, agreed } = request;
-  const { practitionerId } = await readProfile(scope, clientProfileId);
-  await requireOwnProfile(scope, clientProfileId);
+  const { practitionerId } = await readOwnProfile(scope, clientProfileId);
   await lockDiary(scope, practiceId);
 
   const ofProfile = db.selectFrom('bookings').selectAll().where('clientProfileId', '=', clientProfileId);
@@ -83,7 +82,7 @@ export async function makeBooking(scope: Scope, request: NewBooking): Promise<st
 export async function payWithCredit(scope: Scope, id: string): Promise<void> {
   await lockDiary(scope, scope.practiceId);
   const booking = await lockBooking(scope, id);
-  await requireOwnProfile(scope, booking.clientProfileId);
+  await readOwnProfile(scope, booking.clientProfileId);
   if (booking.status === 'cancelled') throw holdEnded();
   if (booking.packageCreditId) return;
   if (booking.status !== 'pending_payment') throw conflict('already_paid', 'This session is already booked.');

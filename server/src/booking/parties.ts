@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { forbidden } from '../platform/refusal';
 import type { Scope } from '../platform/scope';
 import type { Work } from '../platform/work';
 import type { BookingRow } from './change-status';
@@ -49,11 +48,6 @@ export async function managesProfile({ db }: Scope, profileId: string): Promise<
   const { rows } = await sql<{ manages: boolean }>`
     select ${profileId}::uuid = any (scope_profiles()) as manages`.execute(db);
   return rows[0]?.manages ?? false;
-}
-
-/** Staff can see their clients, but only the client agrees to terms and spends money or credits. */
-export async function requireOwnProfile(scope: Scope, profileId: string): Promise<void> {
-  if (!(await managesProfile(scope, profileId))) throw forbidden('Only the client can do that.');
 }
 
 /** Someone who is both staff and this booking's client is held to the client's terms. */

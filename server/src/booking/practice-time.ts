@@ -1,9 +1,7 @@
 import { Temporal } from 'temporal-polyfill';
 import type { TimeOff, WeeklyHours } from '@hypno/contract/booking/hours';
 import { BOOKING_HORIZON_DAYS, type Span } from '@hypno/contract/booking/slots';
-
-const inZone = (instant: string | number, timezone: string): Temporal.ZonedDateTime =>
-  Temporal.Instant.fromEpochMilliseconds(new Date(instant).getTime()).toZonedDateTimeISO(timezone);
+import { dayIn } from '../clients/birth-dates';
 
 /** The moment at which the practice's clocks show this time. "24:00" is the start of the next day. */
 export function atPracticeTime(date: string | Temporal.PlainDate, time: string, timeZone: string): number {
@@ -25,17 +23,13 @@ export function timeOffSpan(
   };
 }
 
-export function practiceOffsetMin(instant: string | number, timezone: string): number {
-  return inZone(instant, timezone).offsetNanoseconds / 60e9;
-}
-
 /**
  * Weekly hours laid over the days that can be booked. Each day is converted by itself, so the hours stay
  * where they are on the practice's clocks when those change. A day either side keeps a window that crosses
  * midnight whole.
  */
 export function workingSpans(weekly: WeeklyHours[], timezone: string, now: string): Span[] {
-  const yesterday = inZone(now, timezone).toPlainDate().subtract({ days: 1 });
+  const yesterday = Temporal.PlainDate.from(dayIn(timezone, now)).subtract({ days: 1 });
   const dates = Array.from({ length: BOOKING_HORIZON_DAYS + 3 }, (_, days) => yesterday.add({ days }));
   return dates.flatMap((date) =>
     weekly

@@ -1,5 +1,6 @@
 import type { Booking, bookingsQuerySchema } from '@hypno/contract/booking/schemas';
-import { balanceDueAt } from '@hypno/contract/booking/terms';
+import { BALANCE_DUE_HOURS, balanceDueAt } from '@hypno/contract/booking/terms';
+import { pageOf } from '@hypno/contract/paging';
 import { unpaidMinor } from '@hypno/contract/payments/refunds';
 import { type Instant, msBetween } from '@hypno/contract/time';
 import { type RawBuilder, sql } from 'kysely';
@@ -7,9 +8,9 @@ import type { z } from 'zod';
 import { notFound } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { practiceTimezone } from './diary';
-import { atPracticeTime, practiceOffsetMin } from './practice-time';
+import { atPracticeTime } from './practice-time';
 
-type Row = Omit<Booking, 'practiceOffsetMin' | 'balanceMinor' | 'balanceDue'> & { timezone: string };
+type Row = Omit<Booking, 'balanceMinor' | 'balanceDue'>;
 
 /** A hold has lapsed when it is read, whether or not anything has cleared it yet. */
 function asOf(now: Instant, row: Row): Booking {
@@ -21,7 +22,6 @@ function asOf(now: Instant, row: Row): Booking {
     ...row,
     status,
     cancelReason: lapsed ? 'hold_ended' : row.cancelReason,
-    practiceOffsetMin: practiceOffsetMin(row.start, row.timezone),
     balanceMinor,
     balanceDue: balanceMinor > 0 && msBetween(balanceDueAt(row.start), now) >= 0,
     formsDue: lapsed ? [] : row.formsDue,
@@ -39,7 +39,6 @@ async function readBookings(
       (select name from client_profiles where id = b.client_profile_id) as client_name,
       (select display_name from users where id = b.practitioner_id) as practitioner_name,
       (select name from services where id = b.service_id) as service_name,
-      (select timezone from practices where id = b.practice_id),
       case when b.status in ('pending_payment', 'confirmed', 'in_waiting') then (
         select coalesce(json_agg(json_build_object('id', id, 'title', title) order by place), '[]')
         from unnest(missing_form_ids(b.id)) with ordinality due (id, place) join form_templates using (id)
@@ -67,8 +66,15 @@ export async function readBooking(work: Work, id: string): Promise<Booking> {
 const IS_UPCOMING = sql`(b.status in ('in_waiting', 'in_progress')
   or (b.status in ('pending_payment', 'confirmed') and b."end" > scope_now()))`;
 
+const IS_UNPAID = sql`(b.status = 'pending_payment' or (
+  b.status not in ('cancelled', 'no_show') and b.package_credit_id is null
+  and b.start <= scope_now() + make_interval(hours => ${BALANCE_DUE_HOURS})
+  and b.price_minor > b.paid_minor
+  and b.price_minor > b.paid_minor + (select coalesce(sum(amount_minor), 0) from payments
+    where booking_id = b.id and status = 'pending' and claimed_at is not null)))`;
+
 // A hold that came to nothing is not a session, unless money was paid for it.
-const IS_A_SESSION = sql`(b.hold_expires_at is null or b.paid_minor > 0
+export const IS_A_SESSION = sql`(b.hold_expires_at is null or b.paid_minor > 0
   or (b.status = 'pending_payment' and b.hold_expires_at > scope_now()))`;
 
 export async function listBookings(
@@ -81,7 +87,7 @@ export async function listBookings(
     new Date(atPracticeTime(date, time, timezone)).toISOString();
   const conditions = [
     IS_A_SESSION,
-    when && (when === 'upcoming' ? IS_UPCOMING : sql`not ${IS_UPCOMING}`),
+    when && { upcoming: IS_UPCOMING, past: sql`not ${IS_UPCOMING}`, unpaid: IS_UNPAID }[when],
     clientProfileId && sql`b.client_profile_id = ${clientProfileId}`,
     practitionerId && sql`b.practitioner_id = ${practitionerId}`,
     from && sql`b.start >= ${at(from, '00:00')}`,
@@ -94,5 +100,6 @@ export async function listBookings(
     sql`where ${sql.join(conditions, sql` and `)} order by ${order} limit ${limit + 1} offset ${offset}`,
     order,
   );
-  return { bookings: bookings.slice(0, limit), nextOffset: bookings.length > limit ? offset + limit : null };
+  const { items, nextOffset } = pageOf(bookings, offset, limit);
+  return { bookings: items, nextOffset };
 }

@@ -1,7 +1,7 @@
 import { invitationSchema } from '@hypno/contract/clients/invitations';
 import { childSchema, clientProfileSchema } from '@hypno/contract/clients/profile';
 import { idParams } from '@hypno/contract/fields';
-import { takeOverSchema } from '@hypno/contract/guardians/schemas';
+import { takeOverSchema, takeOverStateSchema } from '@hypno/contract/guardians/schemas';
 import { sql } from 'kysely';
 import { practiceTimezone } from '../booking/diary';
 import { dayIn, requireChild } from '../clients/birth-dates';
@@ -58,6 +58,27 @@ export function guardianRoutes(app: Api): void {
         account.announce('practices', [managedByUserId]);
         account.announce('clients', [practitionerId]);
         return readProfile(account, id);
+      }),
+  );
+
+  app.get(
+    '/clients/:id/take-over',
+    {
+      config: { access: 'practitioner' },
+      schema: { params: idParams, response: { 200: takeOverStateSchema } },
+    },
+    (request) =>
+      request.scoped(async (scope) => {
+        const profile = await readProfile(scope, request.params.id);
+        const open = await scope.db
+          .selectFrom('invitations')
+          .select('email')
+          .where('clientProfileId', '=', profile.id)
+          .where('usedAt', 'is', null)
+          .where('revokedAt', 'is', null)
+          .where('expiresAt', '>', scope.now)
+          .executeTakeFirst();
+        return { profile, invitedEmail: open?.email ?? null };
       }),
   );
 

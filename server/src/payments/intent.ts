@@ -4,10 +4,9 @@ import type { Insertable } from 'kysely';
 import type { Payments } from '../../generated/tables';
 import { lockDiary } from '../booking/diary';
 import { holdEnded } from '../booking/make-booking';
-import { requireOwnProfile } from '../booking/parties';
 import { readBooking } from '../booking/read-bookings';
 import { practiceCurrency } from '../booking/services';
-import { readProfile } from '../clients/profiles';
+import { readOwnProfile } from '../clients/own-profile';
 import { conflict, invalid, notFound } from '../platform/refusal';
 import type { Scope } from '../platform/scope';
 import { providers } from './providers';
@@ -35,7 +34,7 @@ async function chargeForBooking(
   if (asked === 'package') throw invalid('A session is paid by deposit, in full, or by its balance.', 'kind');
   const booking = await readBooking(scope, bookingId);
   const { clientProfileId, currency } = booking;
-  await requireOwnProfile(scope, clientProfileId);
+  await readOwnProfile(scope, clientProfileId);
   if (booking.status === 'cancelled' && booking.holdExpiresAt) throw holdEnded();
 
   const kind = asked ?? firstPaymentKind(booking);
@@ -56,8 +55,7 @@ async function chargeForBooking(
 }
 
 async function chargeForPackage(scope: Scope, packageId: string, clientProfileId: string): Promise<Charge> {
-  await readProfile(scope, clientProfileId);
-  await requireOwnProfile(scope, clientProfileId);
+  await readOwnProfile(scope, clientProfileId);
   const offer = await scope.db
     .selectFrom('packages')
     .select(['priceMinor as amountMinor', 'sessions as packageSessions', 'validDays as packageValidDays'])

@@ -1,3 +1,4 @@
+import { pageOf } from '@hypno/contract/paging';
 import type { Payment, paymentsQuerySchema } from '@hypno/contract/payments/schemas';
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import type { z } from 'zod';
@@ -47,5 +48,6 @@ export async function listPayments(
     .limit(limit + 1)
     .offset(offset)
     .execute();
-  return { payments: payments.slice(0, limit), nextOffset: payments.length > limit ? offset + limit : null };
+  const { items, nextOffset } = pageOf(payments, offset, limit);
+  return { payments: items, nextOffset };
 }

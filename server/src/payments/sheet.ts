@@ -1,6 +1,6 @@
+import { DONE } from '@hypno/contract/fields';
 import { amountToPay } from '@hypno/contract/payments/amounts';
 import { DAY, type Instant, msBetween, shift } from '@hypno/contract/time';
-import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { lockDiary } from '../booking/diary';
 import { readBooking } from '../booking/read-bookings';
@@ -24,7 +24,7 @@ interface Pass {
 
 export function sheetUrl({ cipher, userId, practiceId, now }: Scope, paymentId: string): string {
   const pass: Pass = { paymentId, userId, practiceId, until: shift(now, DAY) };
-  return `/pay/${encodeURIComponent(cipher.encrypt(JSON.stringify(pass)))}`;
+  return `/pay/${cipher.encrypt(JSON.stringify(pass))}`;
 }
 
 function openPass({ cipher, clock }: Platform, sealed: string): Pass {
@@ -67,53 +67,46 @@ async function lastWord(scope: Scope, payment: PaymentRow): Promise<SheetContent
   };
 }
 
-async function sendPage(reply: FastifyReply, render: () => Promise<string>): Promise<FastifyReply> {
-  const page = await render().catch((error: unknown) => {
-    if (!(error instanceof Refusal)) throw error;
-    reply.status(error.status);
-    return sheetPage({ heading: 'This cannot be paid now', text: error.message });
+async function renderSheet(platform: Platform, sealed: string): Promise<string> {
+  const pass = openPass(platform, sealed);
+  return asMember(platform, pass, async (scope) => {
+    const payment = await readSettledPayment(scope, pass.paymentId);
+    const content =
+      (await lastWord(scope, payment)) ?? (await providers[payment.provider].sheet(scope, payment));
+    return sheetPage(content, payment);
   });
-  return reply
-    .type('text/html; charset=utf-8')
-    .header('content-security-policy', SHEET_POLICY)
-    .header('x-frame-options', 'SAMEORIGIN')
-    .header('referrer-policy', 'no-referrer')
-    .send(page);
 }
 
 export function sheetRoutes(app: Api, platform: Platform): void {
   const config = { access: 'public' } as const;
   const params = z.object({ pass: z.string() });
 
-  function show(sealed: string, choice?: string): Promise<string> {
-    const { paymentId, ...member } = openPass(platform, sealed);
-    return asMember(platform, member, async (scope) => {
-      if (choice) {
-        await lockDiary(scope, scope.practiceId);
-        const payment = await readPayment(scope, paymentId);
-        if (!(await lastWord(scope, payment)))
-          await providers[payment.provider].choose(scope, payment, choice);
-      }
-      const payment = await readSettledPayment(scope, paymentId);
-      const content =
-        (await lastWord(scope, payment)) ?? (await providers[payment.provider].sheet(scope, payment));
-      return sheetPage(content, payment);
+  app.get('/pay/:pass', { config, schema: { hide: true, params } }, async (request, reply) => {
+    const page = await renderSheet(platform, request.params.pass).catch((error: unknown) => {
+      if (!(error instanceof Refusal)) throw error;
+      reply.status(error.status);
+      return sheetPage({ heading: 'This cannot be paid here', text: error.message });
     });
-  }
-
-  app.get('/pay/:pass', { config, schema: { hide: true, params } }, (request, reply) =>
-    sendPage(reply, async () => show(request.params.pass)),
-  );
-
-  // In a scope of its own, so that no other route takes a form's encoding.
-  void app.register(async (forms: Api) => {
-    forms.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_, body, done) =>
-      done(null, Object.fromEntries(new URLSearchParams(String(body)))),
-    );
-    forms.post(
-      '/pay/:pass',
-      { config, schema: { hide: true, params, body: z.object({ choice: z.string() }) } },
-      (request, reply) => sendPage(reply, async () => show(request.params.pass, request.body.choice)),
-    );
+    return reply
+      .type('text/html; charset=utf-8')
+      .header('content-security-policy', SHEET_POLICY)
+      .header('x-frame-options', 'SAMEORIGIN')
+      .header('referrer-policy', 'no-referrer')
+      .send(page);
   });
+
+  app.post(
+    '/pay/:pass',
+    { config, schema: { hide: true, params, body: z.object({ choice: z.enum(['pay', 'fail', 'paid']) }) } },
+    async (request) => {
+      const pass = openPass(platform, request.params.pass);
+      await asMember(platform, pass, async (scope) => {
+        await lockDiary(scope, scope.practiceId);
+        const payment = await readPayment(scope, pass.paymentId);
+        if (await lastWord(scope, payment)) return;
+        await providers[payment.provider].choose(scope, payment, request.body.choice);
+      });
+      return DONE;
+    },
+  );
 }

@@ -1,0 +1,31 @@
+import type { Booking } from '@hypno/contract/booking/schemas';
+import { router } from 'expo-router';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Card } from '@/ui/Card';
+import { colors } from '@/ui/theme';
+import { ChangeButtons } from './ChangeButtons';
+import { Flags } from './Flags';
+import { SessionSummary } from './SessionSummary';
+
+export function SessionCard({ booking, past }: { booking: Booking; past: boolean }): ReactNode {
+  return (
+    <Card className="mb-3">
+      <Pressable
+        role="button"
+        onPress={() => router.push(`/booking/${booking.id}`)}
+        className="gap-3 active:opacity-70"
+      >
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <SessionSummary {...booking} quiet={past} />
+          </View>
+          <CaretRightIcon size={16} color={colors.muted} weight="bold" />
+        </View>
+        <Flags booking={booking} />
+      </Pressable>
+      <ChangeButtons key={booking.id} booking={booking} />
+    </Card>
+  );
+}
