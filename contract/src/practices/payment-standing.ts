@@ -6,6 +6,7 @@ export type PaymentStanding =
   | 'Refund sent'
   | 'Refund withdrawn'
   | 'To check'
+  | 'Declined'
   | 'Not paid'
   | 'Received'
   | 'Received, then refunded';
@@ -22,5 +23,6 @@ export function standingOf(
   }
   if (status === 'succeeded') return 'Received';
   if (status === 'refunded') return 'Received, then refunded';
-  return status === 'pending' && claimedAt ? 'To check' : 'Not paid';
+  if (!claimedAt) return 'Not paid';
+  return status === 'pending' ? 'To check' : 'Declined';
 }

@@ -10,6 +10,7 @@ import { IdentificationBadgeIcon } from '@phosphor-icons/react/dist/csr/Identifi
 import { ReceiptIcon } from '@phosphor-icons/react/dist/csr/Receipt';
 import { StackIcon } from '@phosphor-icons/react/dist/csr/Stack';
 import { TagIcon } from '@phosphor-icons/react/dist/csr/Tag';
+import { TrashIcon } from '@phosphor-icons/react/dist/csr/Trash';
 import { UsersIcon } from '@phosphor-icons/react/dist/csr/Users';
 import type { ComponentType } from 'react';
 import { BookingsPage } from '../booking/BookingsPage';
@@ -24,6 +25,7 @@ import { AuditLogPage } from '../practices/AuditLogPage';
 import { PracticePage } from '../practices/PracticePage';
 import { SetupPage } from '../practices/SetupPage';
 import { TeamPage } from '../practices/TeamPage';
+import { DeletionsPage } from '../settings/DeletionsPage';
 
 export interface Destination {
   path: string;
@@ -51,6 +53,7 @@ const groups: Destination[][] = [
   [
     { path: '/practice', label: 'Practice', icon: BuildingsIcon, page: PracticePage },
     { path: '/team', label: 'Team', icon: IdentificationBadgeIcon, page: TeamPage },
+    { path: '/deletions', label: 'Deletion requests', icon: TrashIcon, page: DeletionsPage },
     { path: '/audit-log', label: 'Audit log', icon: EyeIcon, page: AuditLogPage },
   ],
 ];
