@@ -73,14 +73,14 @@ export async function refreshIdentity(): Promise<void> {
   if (token === currentToken()) updateAccount({ identity });
 }
 
-async function leave({ identity }: Account): Promise<void> {
+async function leave({ identity }: Account, { forGood }: { forGood: boolean }): Promise<void> {
   useAccount.setState({ account: null });
   closeCache();
   writeQueue.close();
   await Promise.all([
     secrets.remove(tokenName(identity.user.id)),
     currentPerson.clear(),
-    runSignOutCleanups(identity.user.id),
+    runSignOutCleanups(identity.user.id, forGood),
   ]);
 }
 
@@ -94,7 +94,7 @@ export function signOut(lastRequest?: () => Promise<unknown>): Promise<void> {
     if (!account) return;
     await lastRequest?.();
     const tokens = new Set([account.token, ...Object.values(usePracticeTokens.getState())]);
-    await Promise.all([account.storage.destroy(), leave(account)]);
+    await Promise.all([account.storage.destroy(), leave(account, { forGood: true })]);
     // Offline this fails, and the tokens, which nobody holds any more, lapse by themselves.
     await Promise.allSettled(
       [...tokens].map((token) => clientWith(token).POST('/auth/signout', { body: {} })),
@@ -108,7 +108,7 @@ useRejectedToken.subscribe(({ token }) => {
     const { account } = useAccount.getState();
     if (account?.token !== token) return;
     usePracticeTokens.setState({}, true);
-    await leave(account);
+    await leave(account, { forGood: false });
     await Promise.all([eraseCaches(account.storage), account.storage.remove('account')]);
     toast('You have been signed out. Sign in again to carry on.');
   });

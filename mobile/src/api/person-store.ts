@@ -35,7 +35,8 @@ export function personStore<State extends object>(
   return store;
 }
 
-type Cleanup = (userId: string) => unknown;
+/** `forGood` is false after a 401, when unsent work is kept for the same user. */
+type Cleanup = (userId: string, forGood: boolean) => unknown;
 const cleanups: Cleanup[] = [];
 
 /** Registers what to erase, outside the encrypted storage, when a sign-in ends. */
@@ -43,6 +44,6 @@ export function onSignOut(cleanup: Cleanup): void {
   cleanups.push(cleanup);
 }
 
-export async function runSignOutCleanups(userId: string): Promise<void> {
-  await Promise.allSettled(cleanups.map(async (cleanup) => cleanup(userId)));
+export async function runSignOutCleanups(userId: string, forGood: boolean): Promise<void> {
+  await Promise.allSettled(cleanups.map(async (cleanup) => cleanup(userId, forGood)));
 }
