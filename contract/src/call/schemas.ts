@@ -49,6 +49,7 @@ export const roomDetailsSchema = z.object({
   start: instantField,
   end: instantField,
   endedAt: instantField.nullable(),
+  sitting: z.int(),
   clientProfileId: idField,
   clientName: z.string(),
   practitionerName: z.string(),

@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { io, type Socket } from 'socket.io-client';
 import { serverUrl } from '@/device/server-url';
 import { ApiError, unreachable } from './errors';
+import { retryPromptly } from './prompt-retries';
 
 type Acknowledged<Event extends keyof ClientEvents> = Extract<
   Parameters<Parameters<ClientEvents[Event]>[1]>[0],
@@ -21,6 +22,7 @@ export const socket: Socket<ServerEvents, ClientEvents> = io(serverUrl, {
   reconnectionDelay: 500,
   reconnectionDelayMax: 5 * SECOND,
 });
+retryPromptly(socket);
 
 /** Sends an event and gives its acknowledged data, or throws an `ApiError`. */
 export async function emit<Event extends keyof ClientEvents>(

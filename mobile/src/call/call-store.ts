@@ -1,14 +1,16 @@
+import type { CheckIn, RoomDetails } from '@hypno/contract/call/schemas';
 import { create } from 'zustand';
 import type { CallSnapshot } from './engine/call-runner';
 
 interface CallStore {
   /** The call in hand. It stays, with its outcome, until the user has seen that. */
   current: CallSnapshot | null;
-  /** Whether the return-to-alertness recording is playing. */
-  alerting: boolean;
+  /** Copied from the server's answers, so that neither an outage nor a switch of practice takes them away. */
+  details: RoomDetails | null;
+  checkIn: CheckIn | null;
 }
 
-export const useCallStore = create<CallStore>(() => ({ current: null, alerting: false }));
+export const useCallStore = create<CallStore>(() => ({ current: null, details: null, checkIn: null }));
 
 /** True from entering a room until leaving it. Nothing else may make a sound meanwhile. */
 export function callIsLive({ current }: CallStore = useCallStore.getState()): boolean {

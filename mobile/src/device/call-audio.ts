@@ -13,6 +13,7 @@ let settling: ReturnType<typeof setTimeout> | undefined;
 
 /** On a phone the microphone and the speaker are one route, and choosing either moves both. */
 export const sharesAudioRoute = true;
+export const startsMuted = false;
 
 /** Takes the phone's audio session, until the returned function gives it back. */
 export async function startCallAudio(onDevicesChanged: () => void): Promise<() => void> {

@@ -4,6 +4,9 @@ import { listBrowserDevices } from './capture.web';
 
 export const sharesAudioRoute = false;
 
+/** The demo opens one of its two tabs muted, so that one computer does not howl. */
+export const startsMuted = performance.getEntriesByType('navigation').some(({ name }) => /[?&#]muted=1/.test(name));
+
 let speakerId = '';
 let voice: HTMLAudioElement | undefined;
 

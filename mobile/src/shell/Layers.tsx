@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PlayerLayer } from '@/assignments/PlayerLayer';
+import { CallLayer } from '@/call/CallLayer';
 import { useDock } from '@/ui/frame';
 
 /** What outlives any one screen. Its bars rest above the tab bar or the screen's footer. */
@@ -17,7 +18,7 @@ export function Layers(): ReactNode {
         className="w-full max-w-120 gap-2"
         onLayout={({ nativeEvent }) => useDock.setState({ height: nativeEvent.layout.height })}
       >
-        {/* call: <CallLayer /> */}
+        <CallLayer />
 
         {/* keep this line between the two */}
 

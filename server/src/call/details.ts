@@ -16,7 +16,7 @@ export async function readDetails(scope: Scope, id: string): Promise<RoomDetails
     .crossJoin(
       sql<{ here: boolean; busy: boolean; overrunning: boolean }>`practitioner_whereabouts(${id})`.as('she'),
     )
-    .select(['name', 'displayName', 'endedAt', 'lateMinutes', 'here', 'busy', 'overrunning'])
+    .select(['name', 'displayName', 'endedAt', 'sitting', 'lateMinutes', 'here', 'busy', 'overrunning'])
     .where('bookings.id', '=', id)
     .executeTakeFirstOrThrow();
   return {
@@ -26,6 +26,7 @@ export async function readDetails(scope: Scope, id: string): Promise<RoomDetails
     start,
     end,
     endedAt: room.endedAt,
+    sitting: room.sitting ?? 0,
     clientProfileId,
     clientName: room.name,
     practitionerName: room.displayName,

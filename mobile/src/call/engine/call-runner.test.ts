@@ -111,7 +111,7 @@ function enter(side: Side) {
   runner.setOwnMedia({
     microphone: { kind: 'audio' } as any,
     camera: { kind: 'video' } as any,
-    muted: false,
+    muted: false, ready: true,
   });
   const hear = async (event: string, payload?: unknown) => {
     fromServer.emit(event, payload);

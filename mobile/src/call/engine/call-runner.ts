@@ -21,6 +21,8 @@ export interface CallSnapshot {
 
 export interface OwnMedia extends OwnTracks {
   muted: boolean;
+  /** False while the devices are still opening, when their absence means nothing. */
+  ready: boolean;
 }
 
 interface RunnerOptions {
@@ -48,7 +50,7 @@ export class CallRunner {
   private readonly line: RoomLine;
   private readonly ticker = setInterval(() => this.tick(), TICK_MS);
   private link: RunningLink | null = null;
-  private own: OwnMedia = { microphone: null, camera: null, muted: false };
+  private own: OwnMedia = { microphone: null, camera: null, muted: false, ready: false };
   private cameraDoubted = false;
 
   constructor(private readonly options: RunnerOptions) {
@@ -126,8 +128,8 @@ export class CallRunner {
     });
     const stopMonitor = monitorLink(peerLink, {
       ownState: () => ({
-        microphone: this.own.muted ? 'muted' : this.own.microphone ? 'on' : 'unavailable',
-        camera: this.own.camera !== null,
+        microphone: this.own.muted ? 'muted' : this.own.microphone || !this.own.ready ? 'on' : 'unavailable',
+        camera: this.own.camera !== null || !this.own.ready,
       }),
       onReport: (report, stats) => this.takeReport(report, stats),
     });

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { create } from 'zustand';
-import { listAudioDevices, routeAudio, sharesAudioRoute, startCallAudio } from '@/device/call-audio';
+import { listAudioDevices, routeAudio, sharesAudioRoute, startCallAudio, startsMuted } from '@/device/call-audio';
 import { keepCallAwake, letCallSleep } from '@/device/call-service';
 import {
   closeTrack,
@@ -49,7 +49,7 @@ const closed = {
   notice: null,
 } satisfies Partial<OwnDevices>;
 
-export const useOwnDevices = create<OwnDevices>(() => ({ ...closed, muted: false, cameraOff: false }));
+export const useOwnDevices = create<OwnDevices>(() => ({ ...closed, muted: startsMuted, cameraOff: false }));
 const { getState, setState } = useOwnDevices;
 
 const holders = new Set<{ purpose: Purpose }>();
@@ -198,4 +198,9 @@ export function reportBusyCamera(): void {
 
 export function dismissDeviceNotice(): void {
   setState({ notice: null });
+}
+
+/** Mute and camera-off carry over into a Rejoin, but not into the next session. */
+export function resetSwitches(): void {
+  setState({ muted: startsMuted, cameraOff: false });
 }

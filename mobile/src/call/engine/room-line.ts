@@ -2,7 +2,7 @@ import type { CallClientEvents, CallServerEvents, RoomState } from '@hypno/contr
 import type { IceServer, JoinRequest, Signal } from '@hypno/contract/call/schemas';
 import type { Problem } from '@hypno/contract/reply';
 import type { Socket } from 'socket.io-client';
-import { abandonAttempt, retryPromptly } from '@/api/prompt-retries';
+import { retryPromptly } from '@/api/prompt-retries';
 
 export type CallSocket = Socket<CallServerEvents, CallClientEvents>;
 export type RoomCommand = 'room:leave' | 'room:admit' | 'room:send-back' | 'call:end';
@@ -76,7 +76,6 @@ export class RoomLine {
     clearTimeout(this.retry);
     this.socket.off();
     this.socket.disconnect();
-    abandonAttempt(this.socket);
   }
 
   /** The server may speak before it answers the join, whose answer a peer connection needs. */
