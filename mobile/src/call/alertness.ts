@@ -1,7 +1,8 @@
 import { create } from 'zustand';
 import { client, dataOf } from '@/api/client';
 import { findDownload, saveDownload } from '@/device/downloads';
-import { openAudio, type OpenAudio } from '@/device/player';
+import { openAudio } from '@/device/player';
+import type { OpenAudio } from '@/device/player-types';
 import { serverUrl } from '@/device/server-url';
 
 type AlertnessStage = 'none' | 'downloading' | 'failed' | 'ready' | 'playing';
