@@ -6,7 +6,6 @@ import { PhoneDisconnectIcon } from 'phosphor-react-native/src/icons/PhoneDiscon
 import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { NotesSheet } from '@/notes/NotesSheet';
 import { IconButton } from '@/ui/Button';
 import { choose } from '@/ui/confirm';
 import { goBack } from '@/ui/navigation';
@@ -45,18 +44,31 @@ async function leave(call: CallState): Promise<void> {
 
 export function CallControls({ call, waiting }: { call: CallState; waiting: boolean }): ReactNode {
   const [open, setOpen] = useState<'devices' | 'notes' | 'rest' | null>(null);
-  const onHeadset = useOwnDevices(({ inUse }) => /head|bluetooth|pods|buds/i.test(inUse.speaker?.label ?? ''));
+  const onHeadset = useOwnDevices(({ inUse }) =>
+    /head|bluetooth|pods|buds/i.test(inUse.speaker?.label ?? ''),
+  );
   const close = (): void => setOpen(null);
   return (
     <View className="flex-row justify-center gap-3 pt-2">
       <SharingButtons />
-      <IconButton {...round} icon={onHeadset ? HeadphonesIcon : SpeakerHighIcon} label="Devices" onPress={() => setOpen('devices')} />
+      <IconButton
+        {...round}
+        icon={onHeadset ? HeadphonesIcon : SpeakerHighIcon}
+        label="Devices"
+        onPress={() => setOpen('devices')}
+      />
       {call.side === 'practitioner' ? (
         <IconButton {...round} icon={NotePencilIcon} label="Private Notes" onPress={() => setOpen('notes')} />
       ) : (
         !waiting && <IconButton {...round} icon={MoonIcon} label="Rest" onPress={() => setOpen('rest')} />
       )}
-      <IconButton {...round} variant="danger" icon={PhoneDisconnectIcon} label="Leave" onPress={() => void leave(call)} />
+      <IconButton
+        {...round}
+        variant="danger"
+        icon={PhoneDisconnectIcon}
+        label="Leave"
+        onPress={() => void leave(call)}
+      />
 
       <Sheet open={open === 'devices'} title="Devices" onClose={close}>
         <DeviceProblems />
@@ -65,7 +77,6 @@ export function CallControls({ call, waiting }: { call: CallState; waiting: bool
         ))}
         <SoftVoiceSwitch />
       </Sheet>
-      {call.side === 'practitioner' && <NotesSheet bookingId={call.bookingId} open={open === 'notes'} onClose={close} />}
       {open === 'rest' && !waiting && <RestView call={call} onWake={close} />}
     </View>
   );
