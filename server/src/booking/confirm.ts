@@ -1,6 +1,7 @@
 import { termsInWords } from '@hypno/contract/booking/terms';
 import { paidWith } from '@hypno/contract/payments/refunds';
 import type { Work } from '../platform/work';
+import { scheduleReminder } from '../settings/reminder-mail';
 import { type BookingRow, changeStatus } from './change-status';
 import { watchBalance } from './jobs';
 import { mailClient, mailPractitioner } from './mail';
@@ -16,6 +17,7 @@ export async function confirmBooking(work: Work, id: string, change: 'pay' | 'pa
     .where('clientProfileId', '=', booking.clientProfileId)
     .execute();
   await watchBalance(work, booking);
+  await scheduleReminder(work, booking);
   await mailClient(work, booking, {
     subject: 'Your session is booked',
     happened: 'is booked',

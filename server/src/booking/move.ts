@@ -2,6 +2,7 @@ import { isPastCutoff } from '@hypno/contract/booking/terms';
 import { type Instant, msBetween } from '@hypno/contract/time';
 import { conflict } from '../platform/refusal';
 import type { Scope } from '../platform/scope';
+import { scheduleReminder } from '../settings/reminder-mail';
 import { lockBooking } from './change-status';
 import { lockDiary, requireSlot, wantedBy } from './diary';
 import { watchBalance } from './jobs';
@@ -29,6 +30,7 @@ export async function moveBooking(scope: Scope, id: string, to: Instant): Promis
     .returningAll()
     .executeTakeFirstOrThrow();
   await watchBalance(scope, booking);
+  await scheduleReminder(scope, booking);
   await announceToParties(scope, booking);
   await mailClient(scope, booking, {
     subject: 'Your session has moved',
