@@ -35,12 +35,14 @@ function lateRefundInWords(percent: number): string {
 
 /** The terms as sentences, for the review screen, the confirmation mail and the practice's settings. */
 export function termsInWords(terms: CancellationTerms, paidWith: PaidWith): string[] {
-  const early = `Cancel or move ${noticeInWords(terms.cancellationHours)}`;
+  const notice = noticeInWords(terms.cancellationHours);
   const late = 'If you cancel later or miss the session';
-  if (paidWith === 'nothing') return [`${early}.`, 'After that you can still cancel, at no cost.'];
-  if (paidWith === 'credit') return [`${early}, and you keep your credit.`, `${late}, the credit is used.`];
+  if (paidWith === 'nothing')
+    return [`Cancel or move ${notice}.`, 'After that you can still cancel, at no cost.'];
+  if (paidWith === 'credit')
+    return [`Cancel or move ${notice}, and keep your credit.`, `${late}, the credit is used.`];
   return [
-    `${early}, with a full refund if you cancel.`,
+    `Cancel for a full refund, or move, ${notice}.`,
     `${late}, ${lateRefundInWords(terms.lateCancelRefundPct)}.`,
   ];
 }

@@ -45,7 +45,7 @@ test('a refund is whole, and never more than was paid', () => {
 });
 
 test.each([
-  [24, 50, 'up to 24 hours before the start, with a full refund', '50% of what you paid is refunded'],
+  [24, 50, 'full refund, or move, up to 24 hours before the start', '50% of what you paid is refunded'],
   [1, 0, 'up to 1 hour before', 'nothing is refunded'],
   [168, 100, 'up to 7 days before', 'still refunded'],
   [0, 25, 'at any time before the start', '25%'],

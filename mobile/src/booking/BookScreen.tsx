@@ -12,7 +12,7 @@ import { NeedsConnection } from './NeedsConnection';
 import { useOfferedServices } from './queries';
 import { Review } from './Review';
 import { ServiceList } from './ServiceList';
-import { peopleInWords, serviceInWords } from './wording';
+import { peopleInWords } from './wording';
 
 /** Service, then time, then review. A suggested session arrives with the first two chosen. */
 export function BookScreen(): ReactNode {
@@ -76,7 +76,7 @@ export function BookScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Choose a time" subtitle={`${service.name} · ${serviceInWords(service)}`} onBack={stepBack}>
+    <Screen title="Choose a time" subtitle={`${service.name} · ${service.durationMin} min`} onBack={stepBack}>
       {lostSlot !== undefined && (
         <Notice tone="danger" title={lostSlot} message="Nothing was charged. Please choose another time." />
       )}

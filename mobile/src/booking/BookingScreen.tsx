@@ -1,4 +1,4 @@
-import { joinState } from '@hypno/contract/booking/join-window';
+import { canJoin, joinState } from '@hypno/contract/booking/join-window';
 import type { Booking } from '@hypno/contract/booking/schemas';
 import { nextStatus } from '@hypno/contract/booking/status';
 import { paidWith } from '@hypno/contract/payments/refunds';
@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/api/clock';
 import { chooseProfile, useIdentity } from '@/api/identity';
+import { JoinButton } from '@/call/JoinButton';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ListGroup, Row } from '@/ui/List';
@@ -63,10 +64,10 @@ function Confirmation(): ReactNode {
 
 function Details({ booking, justBooked }: { booking: Booking; justBooked: boolean }): ReactNode {
   const { role, profiles } = useIdentity();
-  const now = useNow();
+  const now = useNow(60_000);
   const isClient = role === 'client';
   const child = profiles.find(({ id, hasGuardian }) => id === booking.clientProfileId && hasGuardian);
-  const heldUntil = booking.status === 'pending_payment' && booking.holdExpiresAt;
+  const isHeld = booking.status === 'pending_payment';
   const isAhead = nextStatus(booking.status, 'cancel') !== null && joinState(booking, now) !== 'over';
 
   /** A link can open one child's session while another's profile is chosen. */
@@ -85,7 +86,8 @@ function Details({ booking, justBooked }: { booking: Booking; justBooked: boolea
           people={peopleInWords(isClient ? booking.practitionerName : booking.clientName, child?.name)}
         />
         <Flags booking={booking} />
-        {heldUntil && <HoldCountdown until={heldUntil} />}
+        {isHeld && <HoldCountdown until={booking.holdExpiresAt ?? now} />}
+        {canJoin(booking, now) && <JoinButton booking={booking} />}
         {!justBooked && <ChangeButtons booking={booking} />}
       </Card>
 
@@ -100,9 +102,9 @@ function Details({ booking, justBooked }: { booking: Booking; justBooked: boolea
           )}
         </Notice>
       )}
-      {heldUntil && isClient ? <FinishPaying booking={booking} /> : <Bill booking={booking} />}
+      {isHeld && isClient && <FinishPaying booking={booking} />}
 
-      {isAhead && booking.formsDue.length > 0 && (
+      {isAhead && !isHeld && booking.formsDue.length > 0 && (
         <ListGroup title="Forms due before the session">
           {booking.formsDue.map((form) => (
             <Row
@@ -114,6 +116,7 @@ function Details({ booking, justBooked }: { booking: Booking; justBooked: boolea
           ))}
         </ListGroup>
       )}
+      {!isHeld && <Bill booking={booking} />}
       {isAhead && isClient && !justBooked && (
         <Terms terms={booking} start={booking.start} paidWith={paidWith(booking)} />
       )}

@@ -8,6 +8,7 @@ import { useNow } from '@/api/clock';
 import { useOnline } from '@/api/connection';
 import { useIdentity } from '@/api/identity';
 import { Button } from '@/ui/Button';
+import { useTimeLabels } from '@/ui/use-time-labels';
 import { MoveSheet } from './MoveSheet';
 import { useCancel } from './use-cancel';
 
@@ -15,6 +16,7 @@ import { useCancel } from './use-cancel';
 export function ChangeButtons({ booking }: { booking: Booking }): ReactNode {
   const isClient = useIdentity().role === 'client';
   const now = useNow(60_000);
+  const when = useTimeLabels().dayAndTime(booking.start);
   const online = useOnline();
   const [moving, setMoving] = useState(false);
   const { cancel, busy } = useCancel(booking);
@@ -25,8 +27,10 @@ export function ChangeButtons({ booking }: { booking: Booking }): ReactNode {
   const look = { small: true, variant: 'secondary', disabled: !online, className: 'grow basis-28' } as const;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {canMove && <Button {...look} label="Move" onPress={() => setMoving(true)} />}
-      <Button {...look} label="Cancel" busy={busy} onPress={cancel} />
+      {canMove && (
+        <Button {...look} label="Move" accessibilityLabel={`Move: ${when}`} onPress={() => setMoving(true)} />
+      )}
+      <Button {...look} label="Cancel" accessibilityLabel={`Cancel: ${when}`} busy={busy} onPress={cancel} />
       {moving && <MoveSheet booking={booking} onClose={() => setMoving(false)} />}
     </View>
   );

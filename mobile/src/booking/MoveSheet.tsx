@@ -34,7 +34,7 @@ export function MoveSheet({ booking, onClose }: { booking: Booking; onClose: () 
       title: `Move to ${labels.dayAndTime(start)}?`,
       message: moveInWords({ ...booking, start }, forClient, serverNow()),
       confirmLabel: 'Move session',
-      cancelLabel: 'Not this time',
+      cancelLabel: 'Go back',
     });
     if (sure) move.mutate({ params, body: { start } });
   };

@@ -15,6 +15,7 @@ import { Card } from '@/ui/Card';
 import { CheckRow, ListGroup } from '@/ui/List';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
 import { Amount } from './Amount';
 import { NeedsConnection } from './NeedsConnection';
 import { PaymentChoice, usePaymentChoice } from './PaymentChoice';
@@ -75,6 +76,11 @@ export function Review({ profile, service, start, onBack, onSlotLost }: ReviewPr
         <>
           <NeedsConnection doing="Booking" />
           {online && book.error && <Notice tone="danger" message={book.error.message} />}
+          {online && ticked !== shown && (
+            <Text variant="small" className="text-center">
+              Tick the box under the terms to continue.
+            </Text>
+          )}
           <Button
             label={choice.way?.action ?? 'Book session'}
             disabled={ticked !== shown || !online}

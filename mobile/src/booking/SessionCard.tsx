@@ -1,8 +1,11 @@
+import { canJoin } from '@hypno/contract/booking/join-window';
 import type { Booking } from '@hypno/contract/booking/schemas';
 import { router } from 'expo-router';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useNow } from '@/api/clock';
+import { JoinButton } from '@/call/JoinButton';
 import { Card } from '@/ui/Card';
 import { colors } from '@/ui/theme';
 import { ChangeButtons } from './ChangeButtons';
@@ -10,6 +13,7 @@ import { Flags } from './Flags';
 import { SessionSummary } from './SessionSummary';
 
 export function SessionCard({ booking, past }: { booking: Booking; past: boolean }): ReactNode {
+  const now = useNow(60_000);
   return (
     <Card className="mb-3">
       <Pressable
@@ -25,6 +29,7 @@ export function SessionCard({ booking, past }: { booking: Booking; past: boolean
         </View>
         <Flags booking={booking} />
       </Pressable>
+      {canJoin(booking, now) && <JoinButton booking={booking} />}
       <ChangeButtons key={booking.id} booking={booking} />
     </Card>
   );

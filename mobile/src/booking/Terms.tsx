@@ -23,14 +23,16 @@ export function Terms({ terms, start, paidWith, children }: TermsProps): ReactNo
   return (
     <Section title="Cancellation terms">
       <Card className="gap-2">
-        <Text variant="detail" tone="foreground">
-          {termsInWords(terms, paidWith).join(' ')}
-        </Text>
+        {termsInWords(terms, paidWith).map((sentence) => (
+          <Text key={sentence} variant="detail" tone="foreground">
+            {sentence}
+          </Text>
+        ))}
         {isLate && (
           <Text variant="detail" tone="warning">
             {paidWith === 'nothing'
-              ? 'This session starts sooner than that, so only the practitioner can move it.'
-              : 'This session starts sooner than that, so cancelling would count as late.'}
+              ? 'This session is soon, so only the practitioner can move it.'
+              : 'This session is soon, so cancelling it would already count as late.'}
           </Text>
         )}
       </Card>

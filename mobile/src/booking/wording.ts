@@ -77,7 +77,9 @@ export function cancellationInWords(
   const money = (amountMinor: number): string => formatMoney(amountMinor, booking.currency);
   const who = forClient ? 'You' : booking.clientName;
   const sentences: string[] = [];
-  if (preview.late && booking.priceMinor > 0) sentences.push('It is too late to cancel for free.');
+  const costs =
+    booking.packageCreditId !== null || (booking.priceMinor > 0 && booking.lateCancelRefundPct < 100);
+  if (preview.late && costs) sentences.push('It is too late to cancel for free.');
 
   if (booking.packageCreditId) {
     sentences.push(preview.creditRestored ? `${who} will get the credit back.` : 'Your credit will be used.');
@@ -102,7 +104,7 @@ export function moveInWords(moved: Booking, forClient: boolean, now: Instant): s
   if (!forClient) return `We will let ${moved.clientName} know by email.`;
   return isPastCutoff(moved.start, moved, now)
     ? 'That is soon, so you could not move it again, and cancelling would count as late.'
-    : 'Your payment and your forms move with it.';
+    : 'Everything else stays the same.';
 }
 
 export const ADD_HOURS = 'Add working hours on the practice website.';

@@ -22,7 +22,7 @@ import { usePayment } from './use-payment';
 type Params = Pick<PaymentIntent, 'bookingId' | 'kind' | 'packageId' | 'clientProfileId'>;
 
 async function finish({ kind, bookingId, status }: Payment): Promise<void> {
-  await refreshTopics('booking');
+  await refreshTopics('booking', 'payments');
   if (kind === 'deposit' || kind === 'full') return router.replace(`/booking/${bookingId}?booked=1`);
   if (status === 'pending') toast('Thank you. The practice will confirm when it arrives.');
   else toast(bookingId ? 'Your balance is paid.' : 'Your credits are ready to use.', { tone: 'success' });
@@ -69,6 +69,9 @@ export function PayScreen(): ReactNode {
           message="Nothing was charged."
         >
           {!holdEnded && <Button label="Try again" onPress={tryAgain} />}
+          {booking?.status === 'pending_payment' && (
+            <Button label="Other choices" variant="secondary" onPress={leave} />
+          )}
         </EmptyState>
       );
     }

@@ -5,7 +5,8 @@ import escape from 'escape-html';
 import type { SheetContent } from './provider';
 
 const STYLE = `
-  :root { color-scheme: dark; font: 17px/1.45 system-ui, sans-serif; background: #111318; color: #e0e0e6 }
+  :root { color-scheme: dark; font: 17px/1.45 -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+    background: #111318; color: #e0e0e6 }
   body { margin: 0 auto; max-width: 28rem; padding: 16px; overflow-wrap: anywhere }
   main { display: grid; gap: 12px }
   section { padding: 16px; border: 1px solid #2b303d; border-radius: 20px; background: #1a1d24 }
