@@ -1,12 +1,13 @@
 import type { SentMessage } from '@hypno/contract/messages/schemas';
-import { differenceInMinutes, isSameDay } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameDay } from 'date-fns/isSameDay';
 
 export interface UnsentMessage {
   id: string;
   body: string;
   writtenAt: string;
   /** Why the server would not take it. */
-  refusal?: string;
+  refusal?: string | null;
 }
 
 export interface Bubble {
@@ -15,7 +16,7 @@ export interface Bubble {
   at: string;
   mine: boolean;
   state: 'sent' | 'read' | 'queued' | 'refused';
-  refusal?: string;
+  refusal?: string | null;
   startsDay: boolean;
   /** The last of a run from one person, under which its time and state are written. */
   endsRun: boolean;

@@ -4,5 +4,8 @@ import '@/assignments/assign/personal-recordings';
 import '@/assignments/device-work';
 
 // forms
+import '@/forms/drafts';
+import '@/messages/message-queue';
+import '@/reflections/reflection-writes';
 
 // notes

@@ -1,0 +1,1 @@
+export { FormFillScreen as default } from '@/forms/FormFillScreen';

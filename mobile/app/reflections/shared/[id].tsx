@@ -1,0 +1,1 @@
+export { SharedReflectionsScreen as default } from '@/reflections/SharedReflectionsScreen';
