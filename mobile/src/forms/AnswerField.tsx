@@ -20,7 +20,12 @@ interface AnswerFieldProps {
 
 const datePartHints = { day: 'Day, from 1 to 31', month: 'Month, from 1 to 12', year: 'Year, such as 1990' };
 
-function Options({ field, answer, onChange, ...labels }: FieldLabels & Pick<AnswerFieldProps, 'field' | 'answer' | 'onChange'>): ReactNode {
+function Options({
+  field,
+  answer,
+  onChange,
+  ...labels
+}: FieldLabels & Pick<AnswerFieldProps, 'field' | 'answer' | 'onChange'>): ReactNode {
   // A draft can outlive a choice that the practice has since removed.
   const chosen = (field.options ?? []).filter((option) => [answer].flat().includes(option));
   return (
@@ -30,9 +35,21 @@ function Options({ field, answer, onChange, ...labels }: FieldLabels & Pick<Answ
           {field.options?.map((option) => {
             const selected = chosen.includes(option);
             return field.multiple ? (
-              <CheckRow key={option} title={option} value={selected} onChange={() => onChange(selected ? chosen.filter((other) => other !== option) : [...chosen, option])} />
+              <CheckRow
+                key={option}
+                title={option}
+                value={selected}
+                onChange={() =>
+                  onChange(selected ? chosen.filter((other) => other !== option) : [...chosen, option])
+                }
+              />
             ) : (
-              <ChoiceRow key={option} title={option} selected={selected} onPress={() => onChange(selected && !field.required ? '' : option)} />
+              <ChoiceRow
+                key={option}
+                title={option}
+                selected={selected}
+                onPress={() => onChange(selected && !field.required ? '' : option)}
+              />
             );
           })}
         </ListGroup>
@@ -47,7 +64,14 @@ export function AnswerField({ field, answer, error, signingAs, onChange }: Answe
 
   if (offersOptions(field)) return <Options {...labels} field={field} answer={answer} onChange={onChange} />;
   if (field.type === 'signature') {
-    return <SignatureField {...labels} hint={signingAs} signature={isSignature(answer) ? answer : undefined} onChange={onChange} />;
+    return (
+      <SignatureField
+        {...labels}
+        hint={signingAs}
+        signature={isSignature(answer) ? answer : undefined}
+        onChange={onChange}
+      />
+    );
   }
   if (field.type === 'checkbox') {
     return (
@@ -60,7 +84,24 @@ export function AnswerField({ field, answer, error, signingAs, onChange }: Answe
   }
   if (field.type === 'date') {
     if (!field.datePart) return <DateField {...labels} value={text} onChange={onChange} />;
-    return <Field {...labels} hint={datePartHints[field.datePart]} inputMode="numeric" value={text} onChangeText={onChange} />;
+    return (
+      <Field
+        {...labels}
+        hint={datePartHints[field.datePart]}
+        inputMode="numeric"
+        value={text}
+        onChangeText={onChange}
+      />
+    );
   }
-  return <Field {...labels} multiline maxLength={LONG_TEXT_CHARACTERS} value={text} onChangeText={onChange} className="min-h-13 web:field-sizing-content" />;
+  return (
+    <Field
+      {...labels}
+      multiline
+      maxLength={LONG_TEXT_CHARACTERS}
+      value={text}
+      onChangeText={onChange}
+      className="min-h-13 web:field-sizing-content"
+    />
+  );
 }

@@ -28,7 +28,12 @@ async function pdfOnDevice(key: string): Promise<string | null> {
 }
 
 export function DocumentPage({ pdfKey, page }: { pdfKey: string; page: number }): ReactNode {
-  const file = useQuery({ queryKey: ['pdf', pdfKey], queryFn: () => pdfOnDevice(pdfKey), gcTime: 0, meta: { persist: false } });
+  const file = useQuery({
+    queryKey: ['pdf', pdfKey],
+    queryFn: () => pdfOnDevice(pdfKey),
+    gcTime: 0,
+    meta: { persist: false },
+  });
   const [unreadable, setUnreadable] = useState(false);
   const [enlarged, setEnlarged] = useState(false);
   const insets = useSafeAreaInsets();
@@ -41,8 +46,19 @@ export function DocumentPage({ pdfKey, page }: { pdfKey: string; page: number })
       setUnreadable(false);
     };
     return (
-      <Notice tone="warning" message={online ? 'The document could not be shown.' : 'The document will load once you are connected.'}>
-        <Button small variant="secondary" label="Try again" busy={file.isFetching} onPress={() => void retry()} />
+      <Notice
+        tone="warning"
+        message={
+          online ? 'The document could not be shown.' : 'The document will load once you are connected.'
+        }
+      >
+        <Button
+          small
+          variant="secondary"
+          label="Try again"
+          busy={file.isFetching}
+          onPress={() => void retry()}
+        />
       </Notice>
     );
   }
@@ -50,7 +66,12 @@ export function DocumentPage({ pdfKey, page }: { pdfKey: string; page: number })
   const view = file.data ? { uri: file.data, page, onError: () => setUnreadable(true) } : null;
   return (
     <>
-      <Pressable role="button" aria-label={`Enlarge page ${page}`} onPress={() => setEnlarged(true)} className="overflow-hidden rounded-card border border-border bg-surface active:opacity-80">
+      <Pressable
+        role="button"
+        aria-label={`Enlarge page ${page}`}
+        onPress={() => setEnlarged(true)}
+        className="overflow-hidden rounded-card border border-border bg-surface active:opacity-80"
+      >
         <View className="justify-center" style={{ aspectRatio: PAGE_SHAPE }}>
           {view ? <PdfView {...view} /> : <Loading />}
         </View>
@@ -62,8 +83,16 @@ export function DocumentPage({ pdfKey, page }: { pdfKey: string; page: number })
         </View>
       </Pressable>
       {view && enlarged && (
-        <Modal statusBarTranslucent navigationBarTranslucent aria-label={`Page ${page}`} onRequestClose={() => setEnlarged(false)}>
-          <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+        <Modal
+          statusBarTranslucent
+          navigationBarTranslucent
+          aria-label={`Page ${page}`}
+          onRequestClose={() => setEnlarged(false)}
+        >
+          <View
+            className="flex-1 bg-background"
+            style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+          >
             <View className="flex-row items-center justify-between px-4 py-2">
               <Text variant="heading">Page {page}</Text>
               <IconButton icon={XIcon} label="Close" variant="secondary" onPress={() => setEnlarged(false)} />

@@ -12,7 +12,15 @@ import { FormPages } from './FormPages';
 function LoadedForm({ form, clientProfileId }: { form: FormToFill; clientProfileId: string }): ReactNode {
   const draft = useFormDraft({ id: clientProfileId, templateId: form.templateId }, form.draft);
   const [firstShown] = useState(form.version);
-  return <FormPages key={form.version} form={form} clientProfileId={clientProfileId} draft={draft} changed={form.version !== firstShown} />;
+  return (
+    <FormPages
+      key={form.version}
+      form={form}
+      clientProfileId={clientProfileId}
+      draft={draft}
+      changed={form.version !== firstShown}
+    />
+  );
 }
 
 export function FormFillScreen(): ReactNode {
@@ -20,7 +28,12 @@ export function FormFillScreen(): ReactNode {
   const [chosen] = useState(useProfile());
   // A guardian can reach a child's session while another profile is chosen. The form is for the session's.
   const needsBooking = useIdentity().profiles.length > 1 && bookingId !== '';
-  const booking = api.useQuery('get', '/bookings/{id}', { params: { path: { id: bookingId } } }, { enabled: needsBooking, meta: { topics: ['booking'] } });
+  const booking = api.useQuery(
+    'get',
+    '/bookings/{id}',
+    { params: { path: { id: bookingId } } },
+    { enabled: needsBooking, meta: { topics: ['booking'] } },
+  );
   const id = needsBooking ? booking.data?.clientProfileId : chosen.id;
   const form = api.useQuery(
     'get',
@@ -29,7 +42,12 @@ export function FormFillScreen(): ReactNode {
     { enabled: id !== undefined, meta: { topics: ['forms'] } },
   );
 
-  if (id && form.data && !isRefusal(form.error)) return <LoadedForm key={templateId} form={form.data} clientProfileId={id} />;
+  if (id && form.data && !isRefusal(form.error))
+    return <LoadedForm key={templateId} form={form.data} clientProfileId={id} />;
   const { error, refetch } = id ? form : booking;
-  return <Screen title="Form">{error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <Loading />}</Screen>;
+  return (
+    <Screen title="Form">
+      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <Loading />}
+    </Screen>
+  );
 }

@@ -74,12 +74,30 @@ export function FormPages({ form, clientProfileId, draft, changed }: FormPagesPr
       </View>
     </>
   );
-  const subtitle = [form.signsAsGuardian && `For ${form.clientName}`, steps.length > 1 && `Page ${page} of ${steps.length}`];
+  const subtitle = [
+    form.signsAsGuardian && `For ${form.clientName}`,
+    steps.length > 1 && `Page ${page} of ${steps.length}`,
+  ];
 
   return (
-    <Screen title={form.title} subtitle={subtitle.filter(Boolean).join(' · ') || undefined} scroll={false} footer={footer}>
-      <ScrollView key={`${page}/${refusals}`} ref={scroller} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-5 px-4 pb-4 pt-2">
-        {changed && page === 1 && <Notice tone="warning" message="The practice has just changed this form. Your answers are kept: please read it again." />}
+    <Screen
+      title={form.title}
+      subtitle={subtitle.filter(Boolean).join(' · ') || undefined}
+      scroll={false}
+      footer={footer}
+    >
+      <ScrollView
+        key={`${page}/${refusals}`}
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-5 px-4 pb-4 pt-2"
+      >
+        {changed && page === 1 && (
+          <Notice
+            tone="warning"
+            message="The practice has just changed this form. Your answers are kept: please read it again."
+          />
+        )}
         {draft.refusal && <Notice tone="warning" title="Saved on this device only" message={draft.refusal} />}
         {page === 1 && form.introduction !== '' && <Text selectable>{form.introduction}</Text>}
         {form.sourcePdfKey && <DocumentPage pdfKey={form.sourcePdfKey} page={page} />}

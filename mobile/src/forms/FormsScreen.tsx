@@ -23,7 +23,12 @@ function OpenFormRow({ templateId, title, requirement, bookingId }: OpenForm): R
 
 export function FormsScreen(): ReactNode {
   const { id, name, hasGuardian } = useProfile();
-  const query = api.useQuery('get', '/clients/{id}/forms', { params: { path: { id } } }, { meta: { topics: ['forms', 'booking'] } });
+  const query = api.useQuery(
+    'get',
+    '/clients/{id}/forms',
+    { params: { path: { id } } },
+    { meta: { topics: ['forms', 'booking'] } },
+  );
   return (
     <Screen title="Forms" subtitle={hasGuardian ? `For ${name}` : undefined}>
       <QueryState query={query}>

@@ -10,7 +10,11 @@ interface SignatureFieldProps extends FieldLabels {
   onChange: (signature: Signature) => void;
 }
 
-export function SignatureField({ signature = { strokes: [] }, onChange, ...labels }: SignatureFieldProps): ReactNode {
+export function SignatureField({
+  signature = { strokes: [] },
+  onChange,
+  ...labels
+}: SignatureFieldProps): ReactNode {
   const clear = (): void => onChange({ strokes: [] });
   if ('typedName' in signature) {
     return (
@@ -32,11 +36,31 @@ export function SignatureField({ signature = { strokes: [] }, onChange, ...label
   return (
     <View className="gap-1">
       <FieldFrame {...labels}>
-        <SignaturePad label={labels.label} strokes={strokes} invalid={Boolean(labels.error)} onStroke={(stroke) => onChange({ strokes: [...strokes, stroke] })} />
+        <SignaturePad
+          label={labels.label}
+          strokes={strokes}
+          invalid={Boolean(labels.error)}
+          onStroke={(stroke) => onChange({ strokes: [...strokes, stroke] })}
+        />
       </FieldFrame>
       <View className="flex-row flex-wrap justify-between">
-        <Button small variant="ghost" label="Type my name instead" className="px-1" onPress={() => onChange({ typedName: '' })} />
-        {strokes.length > 0 && <Button small variant="ghost" label="Clear" accessibilityLabel="Clear the signature" className="px-1" onPress={clear} />}
+        <Button
+          small
+          variant="ghost"
+          label="Type my name instead"
+          className="px-1"
+          onPress={() => onChange({ typedName: '' })}
+        />
+        {strokes.length > 0 && (
+          <Button
+            small
+            variant="ghost"
+            label="Clear"
+            accessibilityLabel="Clear the signature"
+            className="px-1"
+            onPress={clear}
+          />
+        )}
       </View>
     </View>
   );

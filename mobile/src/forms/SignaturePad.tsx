@@ -33,7 +33,13 @@ export function SignaturePad({ label, strokes, invalid, onStroke }: SignaturePad
       stroke = [];
       setWet(stroke);
     };
-    return Gesture.Pan().runOnJS(true).minDistance(0).maxPointers(1).onBegin(extend).onUpdate(extend).onFinalize(lift);
+    return Gesture.Pan()
+      .runOnJS(true)
+      .minDistance(0)
+      .maxPointers(1)
+      .onBegin(extend)
+      .onUpdate(extend)
+      .onFinalize(lift);
   }, [width]);
 
   return (
@@ -44,7 +50,10 @@ export function SignaturePad({ label, strokes, invalid, onStroke }: SignaturePad
         aria-label={`Signature pad: ${label}`}
         collapsable={false}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        className={cn('justify-center rounded-xl border bg-surface', invalid ? 'border-danger' : 'border-field-border')}
+        className={cn(
+          'justify-center rounded-xl border bg-surface',
+          invalid ? 'border-danger' : 'border-field-border',
+        )}
       >
         <SignatureInk strokes={[...strokes, wet]} />
         {strokes.length + wet.length === 0 && (

@@ -20,7 +20,8 @@ import { SignatureInk } from './SignatureInk';
 import { signedBy } from './signed-by';
 
 function GivenAnswer({ field, answer }: { field: FormField; answer: FormAnswer | undefined }): ReactNode {
-  if (answer === undefined) return <Text tone="muted">{field.type === 'checkbox' ? 'Not ticked' : 'Not answered'}</Text>;
+  if (answer === undefined)
+    return <Text tone="muted">{field.type === 'checkbox' ? 'Not ticked' : 'Not answered'}</Text>;
   if (!isSignature(answer)) {
     const words = answerInWords(answer);
     return <Text selectable>{field.type === 'date' && !field.datePart ? formatDate(words) : words}</Text>;
@@ -33,7 +34,11 @@ function GivenAnswer({ field, answer }: { field: FormField; answer: FormAnswer |
   );
 }
 
-function Answers({ title, fields, answers }: { title: string } & Pick<FormSubmission, 'fields' | 'answers'>): ReactNode {
+function Answers({
+  title,
+  fields,
+  answers,
+}: { title: string } & Pick<FormSubmission, 'fields' | 'answers'>): ReactNode {
   if (fields.length === 0) return null;
   return (
     <Section title={title}>
@@ -56,7 +61,12 @@ function SignedDocument({ pdfKey, pageCount }: { pdfKey: string; pageCount: numb
       {pageCount > 1 && (
         <View role="radiogroup" aria-label="Page" className="flex-row flex-wrap gap-2">
           {Array.from({ length: pageCount }, (_, index) => index + 1).map((number) => (
-            <ChoiceChip key={number} label={`Page ${number}`} selected={number === page} onPress={() => setPage(number)} />
+            <ChoiceChip
+              key={number}
+              label={`Page ${number}`}
+              selected={number === page}
+              onPress={() => setPage(number)}
+            />
           ))}
         </View>
       )}

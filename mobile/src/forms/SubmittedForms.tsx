@@ -38,14 +38,22 @@ export function SubmittedForms({ clientProfileId }: { clientProfileId: string })
     { params: { path: { id: clientProfileId } } },
     { ...byOffset, meta: { topics: ['forms', 'clients'] } },
   );
-  const submissions = isRefusal(query.error) ? undefined : query.data?.pages.flatMap((page) => page.submissions);
+  const submissions = isRefusal(query.error)
+    ? undefined
+    : query.data?.pages.flatMap((page) => page.submissions);
 
   return (
     <ListGroup title="Submitted forms">
-      {!submissions && (query.error ? <Row tone="muted" title={errorMessage(query.error)} onPress={() => void query.refetch()} /> : <Loading />)}
+      {!submissions &&
+        (query.error ? (
+          <Row tone="muted" title={errorMessage(query.error)} onPress={() => void query.refetch()} />
+        ) : (
+          <Loading />
+        ))}
       {submissions?.length === 0 && <Row tone="muted" title="None yet" />}
       {submissions?.map((submission, index) => {
-        const isLatest = submissions.findIndex(({ templateId }) => templateId === submission.templateId) === index;
+        const isLatest =
+          submissions.findIndex(({ templateId }) => templateId === submission.templateId) === index;
         return (
           <Row
             key={submission.id}
@@ -53,12 +61,20 @@ export function SubmittedForms({ clientProfileId }: { clientProfileId: string })
             detail={`${formatDate(submission.submittedAt)} · ${signedBy(submission)}`}
             onPress={() => router.push(`/submission/${submission.id}`)}
           >
-            {role === 'practitioner' && isLatest && submission.flaggedAnswers.map((flagged, place) => <FlaggedAnswer key={place} {...flagged} />)}
+            {role === 'practitioner' &&
+              isLatest &&
+              submission.flaggedAnswers.map((flagged, place) => <FlaggedAnswer key={place} {...flagged} />)}
           </Row>
         );
       })}
       {submissions && query.hasNextPage && (
-        <Row tone="accent" title="Show earlier forms" trailing={null} disabled={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />
+        <Row
+          tone="accent"
+          title="Show earlier forms"
+          trailing={null}
+          disabled={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
       )}
     </ListGroup>
   );

@@ -22,10 +22,13 @@ function laterDraft(draft: FormDraft, other: FormDraft | null): FormDraft {
   return other && other.savedAt > draft.savedAt ? other : draft;
 }
 
-const draftWrites = defineWrite<{ path: FormPath; draft: FormDraft }>('form draft', async ({ path, draft }, { client, inOpenPractice }) => {
-  await client.PUT('/clients/{id}/forms/{templateId}/draft', { params: { path }, body: draft });
-  if (inOpenPractice) cacheDraft(path, draft);
-});
+const draftWrites = defineWrite<{ path: FormPath; draft: FormDraft }>(
+  'form draft',
+  async ({ path, draft }, { client, inOpenPractice }) => {
+    await client.PUT('/clients/{id}/forms/{templateId}/draft', { params: { path }, body: draft });
+    if (inOpenPractice) cacheDraft(path, draft);
+  },
+);
 
 export interface Draft {
   answers: FormAnswers;

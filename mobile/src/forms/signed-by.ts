@@ -1,5 +1,8 @@
 import type { SubmissionSummary } from '@hypno/contract/forms/submissions';
 
-export function signedBy({ signerName, signedAsGuardian }: Pick<SubmissionSummary, 'signerName' | 'signedAsGuardian'>): string {
+export function signedBy({
+  signerName,
+  signedAsGuardian,
+}: Pick<SubmissionSummary, 'signerName' | 'signedAsGuardian'>): string {
   return signedAsGuardian ? `${signerName}, guardian` : signerName;
 }

@@ -10,18 +10,39 @@ import { toast } from '@/ui/toast';
 import type { Draft } from './drafts';
 
 /** Sends the form, then goes on to the session's next form, into the session, or back to where it was opened. */
-export function useSubmit({ templateId, version }: FormToFill, clientProfileId: string, draft: Draft): { submit: () => void; busy: boolean } {
+export function useSubmit(
+  { templateId, version }: FormToFill,
+  clientProfileId: string,
+  draft: Draft,
+): { submit: () => void; busy: boolean } {
   const { bookingId, then } = useLocalSearchParams<{ bookingId?: string; then?: string }>();
   const [id] = useState(newId);
 
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: () =>
-      dataOf(client.POST('/form-submissions', { body: { id, templateId, version, clientProfileId, bookingId: bookingId ?? null, answers: draft.answers } })),
+      dataOf(
+        client.POST('/form-submissions', {
+          body: {
+            id,
+            templateId,
+            version,
+            clientProfileId,
+            bookingId: bookingId ?? null,
+            answers: draft.answers,
+          },
+        }),
+      ),
     meta: { topics: ['forms', 'booking', 'call'] },
     onSuccess({ nextTemplateId }) {
       draft.forget();
-      toast(nextTemplateId ? 'Sent. There is another form for this session.' : 'Your form has been sent.', { tone: 'success' });
-      if (nextTemplateId) router.replace({ pathname: '/forms/[templateId]', params: { templateId: nextTemplateId, bookingId, then } });
+      toast(nextTemplateId ? 'Sent. There is another form for this session.' : 'Your form has been sent.', {
+        tone: 'success',
+      });
+      if (nextTemplateId)
+        router.replace({
+          pathname: '/forms/[templateId]',
+          params: { templateId: nextTemplateId, bookingId, then },
+        });
       else if (then === 'join') router.replace(`/join/${bookingId}`);
       else goBack('/forms');
     },

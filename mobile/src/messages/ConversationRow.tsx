@@ -19,7 +19,9 @@ function whenSent(sentAt: string): string {
 
 export function ConversationRow({ conversation }: { conversation: Conversation }): ReactNode {
   const { id, partnerName, lastMessage, unread, open } = conversation;
-  const caption = [pairCaption(conversation, useIdentity().role), !open && 'Ended'].filter(Boolean).join(' · ');
+  const caption = [pairCaption(conversation, useIdentity().role), !open && 'Ended']
+    .filter(Boolean)
+    .join(' · ');
   const unsent = messageQueue.usePending().findLast(({ payload }) => payload.conversationId === id);
   const preview = unsent
     ? `${unsent.refusal ? 'Not sent' : 'Queued'}: ${unsent.payload.body}`
@@ -30,7 +32,9 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   return (
     <Card
       className="mb-2 flex-row items-center"
-      aria-label={[partnerName, caption, unread > 0 && `${unread} unread`, preview].filter(Boolean).join(', ')}
+      aria-label={[partnerName, caption, unread > 0 && `${unread} unread`, preview]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => router.push(`/conversation/${routeId(conversation)}`)}
     >
       <Face name={partnerName} size={48} />
@@ -43,7 +47,12 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
         </View>
         {caption !== '' && <Text variant="small">{caption}</Text>}
         <View className="flex-row items-center gap-2">
-          <Text variant="detail" tone={unsent?.refusal ? 'danger' : unread > 0 ? 'foreground' : 'muted'} numberOfLines={1} className="flex-1">
+          <Text
+            variant="detail"
+            tone={unsent?.refusal ? 'danger' : unread > 0 ? 'foreground' : 'muted'}
+            numberOfLines={1}
+            className="flex-1"
+          >
             {preview}
           </Text>
           <Badge count={unread} />

@@ -28,7 +28,12 @@ function listed(id: string): Conversation | undefined {
 export function ConversationScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { role } = useIdentity();
-  const query = api.useQuery('get', '/conversations/{id}', { params: { path: { id } } }, { meta: { topics: ['messages', 'clients'] } });
+  const query = api.useQuery(
+    'get',
+    '/conversations/{id}',
+    { params: { path: { id } } },
+    { meta: { topics: ['messages', 'clients'] } },
+  );
   const conversation = isRefusal(query.error) ? undefined : (query.data?.conversation ?? listed(id));
   const page: ConversationPage | undefined =
     query.data ?? (query.error && conversation ? { conversation, messages: NONE } : undefined);

@@ -15,17 +15,32 @@ import { ConversationRow } from './ConversationRow';
 
 function NoConversations(): ReactNode {
   if (useIdentity().role === 'client') {
-    return <EmptyState icon={ChatCircleIcon} title="Nobody to write to yet" message="Once the practice gives you a practitioner, you can write to them here." />;
+    return (
+      <EmptyState
+        icon={ChatCircleIcon}
+        title="Nobody to write to yet"
+        message="Once the practice gives you a practitioner, you can write to them here."
+      />
+    );
   }
   return (
-    <EmptyState icon={ChatCircleIcon} title="No messages yet" message="What your clients write appears here. To write first, open a client’s profile.">
+    <EmptyState
+      icon={ChatCircleIcon}
+      title="No messages yet"
+      message="What your clients write appears here. To write first, open a client’s profile."
+    >
       <Button label="Choose a client" variant="secondary" onPress={() => router.navigate('/clients')} />
     </EmptyState>
   );
 }
 
 export function ConversationsScreen(): ReactNode {
-  const query = api.useInfiniteQuery('get', '/conversations', {}, { ...byOffset, meta: { topics: ['messages', 'clients'] } });
+  const query = api.useInfiniteQuery(
+    'get',
+    '/conversations',
+    {},
+    { ...byOffset, meta: { topics: ['messages', 'clients'] } },
+  );
   const bottomRoom = useBottomRoom();
   return (
     <Screen title="Messages" scroll={false}>
@@ -38,7 +53,11 @@ export function ConversationsScreen(): ReactNode {
             ListEmptyComponent={NoConversations}
             onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
             maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingTop: 8, paddingBottom: bottomRoom }}
+            contentContainerStyle={{
+              paddingHorizontal: PAGE_MARGIN,
+              paddingTop: 8,
+              paddingBottom: bottomRoom,
+            }}
           />
         )}
       </QueryState>

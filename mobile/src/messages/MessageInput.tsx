@@ -33,7 +33,9 @@ export function MessageInput({ conversationId }: { conversationId: string }): Re
     <>
       {room <= COUNT_DOWN_FROM && (
         <Text variant="small" tone={room < 0 ? 'danger' : 'muted'} aria-live="polite" className="px-1">
-          {room < 0 ? `A message can have up to 4,000 characters. This has ${-room} too many.` : `Characters left: ${room}`}
+          {room < 0
+            ? `A message can have up to 4,000 characters. This has ${-room} too many.`
+            : `Characters left: ${room}`}
         </Text>
       )}
       <View className="flex-row items-end gap-2">
@@ -48,7 +50,14 @@ export function MessageInput({ conversationId }: { conversationId: string }): Re
             className="max-h-36 min-h-12 rounded-3xl web:field-sizing-content"
           />
         </View>
-        <IconButton icon={ArrowUpIcon} label="Send" variant="primary" size={48} disabled={!body || room < 0} onPress={send} />
+        <IconButton
+          icon={ArrowUpIcon}
+          label="Send"
+          variant="primary"
+          size={48}
+          disabled={!body || room < 0}
+          onPress={send}
+        />
       </View>
     </>
   );

@@ -26,7 +26,11 @@ export function MessageList({ page }: { page: ConversationPage }): ReactNode {
 
   const bubbles = useMemo(() => {
     const unsent = queued.filter(({ payload }) => payload.conversationId === id);
-    return toBubbles(messages, unsent.map(({ payload, refusal }) => ({ ...payload, refusal })), user.id);
+    return toBubbles(
+      messages,
+      unsent.map(({ payload, refusal }) => ({ ...payload, refusal })),
+      user.id,
+    );
   }, [messages, queued, id, user.id]);
 
   // Someone who has scrolled up stays there when a message arrives, but not when they send one.
@@ -38,8 +42,19 @@ export function MessageList({ page }: { page: ConversationPage }): ReactNode {
   if (bubbles.length === 0) {
     return (
       <View className="flex-1 justify-center">
-{page.conversation.lastMessage ? (<EmptyState icon={CloudSlashIcon} title="Earlier messages need a connection" message="You can write now. It will be sent once you are connected." />) : (
-        <EmptyState icon={ChatCircleIcon} title="No messages yet" message={`Only you and ${partnerName} can read what is written here.`} />)}
+        {page.conversation.lastMessage ? (
+          <EmptyState
+            icon={CloudSlashIcon}
+            title="Earlier messages need a connection"
+            message="You can write now. It will be sent once you are connected."
+          />
+        ) : (
+          <EmptyState
+            icon={ChatCircleIcon}
+            title="No messages yet"
+            message={`Only you and ${partnerName} can read what is written here.`}
+          />
+        )}
       </View>
     );
   }
@@ -57,8 +72,12 @@ export function MessageList({ page }: { page: ConversationPage }): ReactNode {
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View className="h-12 items-center justify-center">
-          {hasEarlier && earlierFailed && <Button small variant="ghost" label="Load earlier messages" onPress={loadEarlier} />}
-          {hasEarlier && !earlierFailed && <ActivityIndicator aria-label="Loading earlier messages" color={colors.muted} />}
+          {hasEarlier && earlierFailed && (
+            <Button small variant="ghost" label="Load earlier messages" onPress={loadEarlier} />
+          )}
+          {hasEarlier && !earlierFailed && (
+            <ActivityIndicator aria-label="Loading earlier messages" color={colors.muted} />
+          )}
         </View>
       }
     />

@@ -11,10 +11,12 @@ export const messageQueue = defineWrite<NewMessage & { writtenAt: string }>(
     if (!inOpenPractice) return client.POST('/messages', { body: message });
     const sent = await emit('message:send', message);
     // It leaves the queue next, and must not vanish from the screen while the conversation is fetched again.
-    return queryClient.setQueriesData<ConversationPage>({ queryKey: ['get', '/conversations/{id}'] }, (page) =>
-      page?.conversation.id === sent.conversationId
-        ? { ...page, messages: withPage(page.messages, [sent]).slice(-MESSAGES_PER_PAGE) }
-        : undefined,
+    return queryClient.setQueriesData<ConversationPage>(
+      { queryKey: ['get', '/conversations/{id}'] },
+      (page) =>
+        page?.conversation.id === sent.conversationId
+          ? { ...page, messages: withPage(page.messages, [sent]).slice(-MESSAGES_PER_PAGE) }
+          : undefined,
     );
   },
 );

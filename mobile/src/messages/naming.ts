@@ -11,4 +11,3 @@ export function pairCaption({ aside }: Conversation, role: AppRole): string | un
 export function routeId({ id, clientProfileId, open }: Conversation): string {
   return open ? clientProfileId : id;
 }
-

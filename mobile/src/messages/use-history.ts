@@ -18,7 +18,10 @@ export function useHistory({ conversation, messages: newest }: ConversationPage)
 
   const before = held.messages[0]?.position ?? 1;
   const earlier = useMutation({
-    mutationFn: () => dataOf(client.GET('/conversations/{id}', { params: { path: { id: conversation.id }, query: { before } } })),
+    mutationFn: () =>
+      dataOf(
+        client.GET('/conversations/{id}', { params: { path: { id: conversation.id }, query: { before } } }),
+      ),
     onSuccess: (page) => setHeld((now) => ({ ...now, messages: withPage(now.messages, page.messages) })),
     meta: { inlineError: true },
   });

@@ -20,7 +20,16 @@ import { formatDay, formatTime } from '@/ui/time';
 import type { JournalEntry } from './entries';
 import { useJournal } from './use-journal';
 
-function EntryCard({ id, body, createdAt, shared, stillVisible, waiting, refused, copyOfId }: JournalEntry): ReactNode {
+function EntryCard({
+  id,
+  body,
+  createdAt,
+  shared,
+  stillVisible,
+  waiting,
+  refused,
+  copyOfId,
+}: JournalEntry): ReactNode {
   return (
     <Card className="mb-3 gap-2" onPress={() => router.push(`/reflections/${id}`)}>
       <Text variant="caption">
@@ -49,7 +58,13 @@ export function JournalScreen(): ReactNode {
       title="Reflections"
       subtitle={profile.hasGuardian ? `For ${profile.name}` : undefined}
       scroll={false}
-      footer={<Button label="Write a reflection" icon={PencilSimpleIcon} onPress={() => router.push('/reflections/new')} />}
+      footer={
+        <Button
+          label="Write a reflection"
+          icon={PencilSimpleIcon}
+          onPress={() => router.push('/reflections/new')}
+        />
+      }
     >
       {entries.length === 0 ? (
         <QueryState query={query}>

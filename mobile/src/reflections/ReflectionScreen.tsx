@@ -28,11 +28,20 @@ function audience(entry: JournalEntry | undefined, practitionerName: string): st
   return `${practitionerName} cannot see this.`;
 }
 
-function RefusedWrite({ refused: { key, reason } }: { refused: NonNullable<JournalEntry['refused']> }): ReactNode {
+function RefusedWrite({
+  refused: { key, reason },
+}: {
+  refused: NonNullable<JournalEntry['refused']>;
+}): ReactNode {
   return (
     <Notice tone="danger" message={reason}>
       <Button small variant="secondary" label="Try again" onPress={() => void reflectionWrites.retry(key)} />
-      <Button small variant="dangerSoft" label="Drop this change" onPress={() => void reflectionWrites.discard(key)} />
+      <Button
+        small
+        variant="dangerSoft"
+        label="Drop this change"
+        onPress={() => void reflectionWrites.discard(key)}
+      />
     </Notice>
   );
 }
@@ -51,15 +60,31 @@ export function ReflectionScreen(): ReactNode {
     return (
       <Screen title="Reflection" onBack={leave}>
         <QueryState query={query}>
-          {() => <EmptyState icon={NotebookIcon} title="This reflection is not here" message="Go back to see your others." />}
+          {() => (
+            <EmptyState
+              icon={NotebookIcon}
+              title="This reflection is not here"
+              message="Go back to see your others."
+            />
+          )}
         </QueryState>
       </Screen>
     );
   }
 
   const askToDelete = async (): Promise<void> => {
-    const message = entry?.shared ? `${profile.practitionerName} will no longer see it. This cannot be undone.` : 'This cannot be undone.';
-    if (!(await confirm({ title: 'Delete this reflection?', message, confirmLabel: 'Delete', destructive: true }))) return;
+    const message = entry?.shared
+      ? `${profile.practitionerName} will no longer see it. This cannot be undone.`
+      : 'This cannot be undone.';
+    if (
+      !(await confirm({
+        title: 'Delete this reflection?',
+        message,
+        confirmLabel: 'Delete',
+        destructive: true,
+      }))
+    )
+      return;
     remove();
     leave();
   };
@@ -71,13 +96,26 @@ export function ReflectionScreen(): ReactNode {
       title={entry ? formatDay(entry.createdAt, serverNow()) : 'Today'}
       subtitle={entry ? status : 'Saves as you write'}
       onBack={leave}
-      action={entry && <IconButton icon={TrashIcon} label="Delete reflection" variant="secondary" onPress={() => void askToDelete()} />}
+      action={
+        entry && (
+          <IconButton
+            icon={TrashIcon}
+            label="Delete reflection"
+            variant="secondary"
+            onPress={() => void askToDelete()}
+          />
+        )
+      }
     >
       {entry?.refused && <RefusedWrite refused={entry.refused} />}
       {entry?.copyOfId && (
         <Notice message="This reflection was changed in two places at once, so both texts were kept. The other is in your journal." />
       )}
-      <ListGroup footnote={profile.hasGuardian ? `${profile.name}’s guardian can read everything written here.` : undefined}>
+      <ListGroup
+        footnote={
+          profile.hasGuardian ? `${profile.name}’s guardian can read everything written here.` : undefined
+        }
+      >
         <SwitchRow
           title="Share with practitioner"
           detail={audience(entry, profile.practitionerName)}
@@ -95,7 +133,11 @@ export function ReflectionScreen(): ReactNode {
         value={body}
         onChangeText={type}
         maxLength={LONG_TEXT_CHARACTERS}
-        error={body.length >= LONG_TEXT_CHARACTERS ? 'A reflection holds up to 50,000 characters. Carry on in a new one.' : undefined}
+        error={
+          body.length >= LONG_TEXT_CHARACTERS
+            ? 'A reflection holds up to 50,000 characters. Carry on in a new one.'
+            : undefined
+        }
         className="min-h-72 rounded-card py-4 web:field-sizing-content"
       />
     </Screen>

@@ -23,7 +23,8 @@ function useMarkSeenOnLeaving(ids: string[]): void {
   useFocusEffect(
     useCallback(
       () => () => {
-        if (shown.current.length > 0) client.POST('/reflections/seen', { body: { ids: shown.current } }).catch(() => undefined);
+        if (shown.current.length > 0)
+          client.POST('/reflections/seen', { body: { ids: shown.current } }).catch(() => undefined);
       },
       [],
     ),
@@ -34,7 +35,8 @@ function useMarkSeenOnLeaving(ids: string[]): void {
 export function SharedReflections({ clientProfileId }: { clientProfileId: string }): ReactNode {
   const online = useOnline();
   const query = useSharedReflections(clientProfileId);
-  const reflections = online && !query.error ? (query.data?.pages.flatMap((page) => page.reflections) ?? []) : [];
+  const reflections =
+    online && !query.error ? (query.data?.pages.flatMap((page) => page.reflections) ?? []) : [];
   useMarkSeenOnLeaving(reflections.filter(({ isNew }) => isNew).map(({ id }) => id));
 
   const loading = online && query.isPending;
@@ -53,11 +55,19 @@ export function SharedReflections({ clientProfileId }: { clientProfileId: string
       {loading && <Loading />}
       {!loading && reflections.length === 0 && (
         <Card>
-          <Text tone="muted">{online ? whyNone : 'These are never kept on this device, so they need a connection.'}</Text>
+          <Text tone="muted">
+            {online ? whyNone : 'These are never kept on this device, so they need a connection.'}
+          </Text>
         </Card>
       )}
       {reflections.length > 0 && query.hasNextPage && (
-        <Button small variant="ghost" label="Show earlier reflections" busy={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />
+        <Button
+          small
+          variant="ghost"
+          label="Show earlier reflections"
+          busy={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
       )}
     </Section>
   );

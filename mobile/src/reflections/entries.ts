@@ -2,12 +2,13 @@ import { includesVersion } from '@hypno/contract/edits';
 import type { Reflection, ReflectionEdit, ReflectionSharing } from '@hypno/contract/reflections/schemas';
 
 export type ReflectionWrite = { id: string; clientProfileId: string } & (
-  | ({ action: 'edit' } & ReflectionEdit)
-  | ({ action: 'share' } & ReflectionSharing)
-  | { action: 'delete' }
+  ({ action: 'edit' } & ReflectionEdit) | ({ action: 'share' } & ReflectionSharing) | { action: 'delete' }
 );
 
-export interface JournalEntry extends Pick<Reflection, 'id' | 'body' | 'version' | 'shared' | 'copyOfId' | 'createdAt'> {
+export interface JournalEntry extends Pick<
+  Reflection,
+  'id' | 'body' | 'version' | 'shared' | 'copyOfId' | 'createdAt'
+> {
   /** Something about it has not reached the server. */
   waiting?: boolean;
   /** The practitioner can still read it, because its unsharing has not reached the server. */
@@ -21,7 +22,10 @@ interface Queued {
   refusal: string | null;
 }
 
-function afterWrite(entry: JournalEntry | undefined, { key, payload, refusal }: Queued): JournalEntry | undefined {
+function afterWrite(
+  entry: JournalEntry | undefined,
+  { key, payload, refusal }: Queued,
+): JournalEntry | undefined {
   const state = refusal ? { refused: { key, reason: refusal } } : { waiting: true };
   if (payload.action === 'edit') {
     const { id, body, version, writtenAt } = payload;
@@ -45,7 +49,11 @@ export function journalEntries(saved: JournalEntry[], queued: Queued[]): Journal
 }
 
 /** An editor whose latest save was kept as a copy, after a clash with another device, carries on in that copy. */
-export function entryInEditor(entries: JournalEntry[], id: string, editorId: string): JournalEntry | undefined {
+export function entryInEditor(
+  entries: JournalEntry[],
+  id: string,
+  editorId: string,
+): JournalEntry | undefined {
   const saves = (entry?: JournalEntry): number => entry?.version[editorId] ?? 0;
   const original = entries.find((entry) => entry.id === id);
   return entries.find((entry) => entry.copyOfId === id && saves(entry) > saves(original)) ?? original;

@@ -8,7 +8,8 @@ import type { ReflectionWrite } from './entries';
 async function deliver(write: ReflectionWrite, client: ApiClient): Promise<Reflection | null> {
   const params = { path: { id: write.id } };
   if (write.action === 'edit') return dataOf(client.PUT('/reflections/{id}', { params, body: write }));
-  if (write.action === 'share') return dataOf(client.PUT('/reflections/{id}/sharing', { params, body: write }));
+  if (write.action === 'share')
+    return dataOf(client.PUT('/reflections/{id}/sharing', { params, body: write }));
   await client.DELETE('/reflections/{id}', { params });
   return null;
 }
@@ -18,7 +19,10 @@ function cacheResult({ id, clientProfileId }: ReflectionWrite, saved: Reflection
   queryClient.setQueriesData<InfiniteData<{ reflections: Reflection[] }>>(
     { queryKey: ['get', '/clients/{id}/reflections', { params: { path: { id: clientProfileId } } }] },
     (journal) => {
-      const { pages, pageParams } = journal ?? { pages: [{ reflections: [], nextOffset: null }], pageParams: [0] };
+      const { pages, pageParams } = journal ?? {
+        pages: [{ reflections: [], nextOffset: null }],
+        pageParams: [0],
+      };
       return {
         pageParams,
         pages: pages.map((page, index) => {
@@ -31,7 +35,10 @@ function cacheResult({ id, clientProfileId }: ReflectionWrite, saved: Reflection
 }
 
 /** Edits, sharing and deletion go in one line, so that they reach the server in the order they were made. */
-export const reflectionWrites = defineWrite<ReflectionWrite>('reflection', async (write, { client, inOpenPractice }) => {
-  const saved = await deliver(write, client);
-  if (inOpenPractice) cacheResult(write, saved);
-});
+export const reflectionWrites = defineWrite<ReflectionWrite>(
+  'reflection',
+  async (write, { client, inOpenPractice }) => {
+    const saved = await deliver(write, client);
+    if (inOpenPractice) cacheResult(write, saved);
+  },
+);

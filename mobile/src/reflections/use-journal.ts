@@ -17,6 +17,11 @@ export function useJournal(clientProfileId: string): Journal {
     { params: { path: { id: clientProfileId } } },
     { ...byOffset, meta: { topics: ['reflections'] } },
   );
-  const queued = reflectionWrites.usePending().filter(({ payload }) => payload.clientProfileId === clientProfileId);
-  return { query, entries: journalEntries(query.data?.pages.flatMap((page) => page.reflections) ?? [], queued) };
+  const queued = reflectionWrites
+    .usePending()
+    .filter(({ payload }) => payload.clientProfileId === clientProfileId);
+  return {
+    query,
+    entries: journalEntries(query.data?.pages.flatMap((page) => page.reflections) ?? [], queued),
+  };
 }

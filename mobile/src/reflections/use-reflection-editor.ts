@@ -16,7 +16,11 @@ interface ReflectionEditor {
   remove(): void;
 }
 
-export function useReflectionEditor(entries: JournalEntry[], openedId: string, clientProfileId: string): ReflectionEditor {
+export function useReflectionEditor(
+  entries: JournalEntry[],
+  openedId: string,
+  clientProfileId: string,
+): ReflectionEditor {
   const [editorId] = useState(newId);
   const [typed, setTyped] = useState<VersionedText>();
   const autosave = useAutosave();
@@ -35,7 +39,12 @@ export function useReflectionEditor(entries: JournalEntry[], openedId: string, c
       const edit = { body: text, version: nextVersion(version, editorId) };
       setTyped(edit);
       if (!entry && !text.trim()) return autosave.cancel();
-      autosave.soon(() => reflectionWrites.enqueue({ action: 'edit', ...target, ...edit, writtenAt: serverNow() }, { key: editKey.current }));
+      autosave.soon(() =>
+        reflectionWrites.enqueue(
+          { action: 'edit', ...target, ...edit, writtenAt: serverNow() },
+          { key: editKey.current },
+        ),
+      );
     },
     setShared(shared) {
       autosave.now();
