@@ -24,7 +24,7 @@ function recordOpenings() {
 }
 
 export function openings(page: Page) {
-  return page.evaluate(() => {
+  return page.evaluate(async () => {
     const { tracks, peers } = (window as any).opened as {
       tracks: MediaStreamTrack[];
       peers: WeakRef<RTCPeerConnection>[];
@@ -32,14 +32,22 @@ export function openings(page: Page) {
     const open = peers
       .flatMap((peer) => peer.deref() ?? [])
       .filter((peer) => peer.signalingState !== 'closed');
-    const sent = (kind: string) => open[0]?.getSenders().find(({ track }) => track?.kind === kind)?.track;
+    const sender = (kind: string) => open[0]?.getSenders().find(({ track }) => track?.kind === kind);
+    const sent = (kind: string) => sender(kind)?.track;
+    const stats = [...((await open[0]?.getStats())?.values() ?? [])];
+    const sinkId = document.querySelector('audio')?.sinkId;
+    const devices = await navigator.mediaDevices.enumerateDevices();
     return {
       liveDevices: tracks.filter(({ readyState }) => readyState === 'live').length,
       peersMade: peers.length,
       peersOpen: open.length,
       microphone: sent('audio')?.label,
       noiseSuppression: sent('audio')?.getSettings().noiseSuppression,
+      microphoneEnabled: sent('audio')?.enabled,
       camera: sent('video')?.label,
+      sendsPicture: sender('video')?.getParameters().encodings[0]?.active,
+      speaker: devices.find(({ kind, deviceId }) => kind === 'audiooutput' && deviceId === sinkId)?.label,
+      pulsesReceived: stats.find(({ type }) => type === 'data-channel')?.messagesReceived ?? 0,
     };
   });
 }

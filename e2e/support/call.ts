@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { installMediaProbe, mediaCounters, untilMediaFlows } from '../../bench/support/call-measures';
+import { toneMp3 } from '../../server/testing/audio';
+import { type Caller, uploadForm } from '../../server/testing/caller';
 
 export const sampleCheckIn = {
   phone: '07700 900123',
@@ -49,4 +51,15 @@ export async function endSession(page: Page) {
   await button(page, 'Leave').click();
   await button(page, 'End session').click();
   await expect(page).toHaveURL(/\/wrap-up\//);
+}
+
+export async function sendBack(page: Page) {
+  await button(page, 'Client details').click();
+  await button(page, 'Send back to the waiting room').click();
+  await expect(page.getByRole('heading', { name: 'Waiting Room' })).toBeVisible();
+}
+
+/** Uploads a recording and marks it as the practice's way back to alertness. */
+export function addAlertnessRecording(admin: Caller) {
+  return admin.post('/recordings', uploadForm({ title: 'Coming back', returnToAlertness: 'true' }, toneMp3(120), 'back.mp3'));
 }

@@ -1,9 +1,9 @@
 import { create } from 'zustand';
 import { client, dataOf } from '@/api/client';
+import { fetchMediaLink } from '@/assignments/media-link';
 import { findDownload, saveDownload } from '@/device/downloads';
 import { openAudio } from '@/device/player';
 import type { OpenAudio } from '@/device/player-types';
-import { serverUrl } from '@/device/server-url';
 
 type AlertnessStage = 'none' | 'downloading' | 'failed' | 'ready' | 'playing';
 
@@ -22,8 +22,7 @@ async function fetchRecording(bookingId: string): Promise<string | null> {
   if (!key || !confirmed || !answers?.playAlertnessRecording) return null;
   if (!(await findDownload(key))) {
     useAlertness.setState({ stage: 'downloading' });
-    const link = await dataOf(client.GET('/media/{key}', { params: { path: { key } } }));
-    await saveDownload(key, serverUrl + link.path);
+    await saveDownload(key, (await fetchMediaLink(key)).uri);
   }
   return findDownload(key);
 }

@@ -9,7 +9,17 @@ export function TrackView({ track, own = false, label }: TrackViewProps): ReactE
     const video = view.current;
     if (!video || !track) return;
     video.srcObject = new MediaStream([track]);
+    // A phone's upright picture, cropped to fill a wide window, would show only a strip of the face.
+    const fit = (): void => {
+      const strip = video.videoHeight > video.videoWidth && video.clientWidth > video.clientHeight;
+      video.style.objectFit = strip ? 'contain' : 'cover';
+    };
+    const resizes = new ResizeObserver(fit);
+    resizes.observe(video);
+    video.addEventListener('resize', fit);
     return () => {
+      resizes.disconnect();
+      video.removeEventListener('resize', fit);
       video.srcObject = null;
     };
   }, [track]);
@@ -18,7 +28,6 @@ export function TrackView({ track, own = false, label }: TrackViewProps): ReactE
     <video
       ref={view}
       aria-label={label}
-      data-picture={own ? 'own' : 'theirs'}
       autoPlay
       playsInline
       muted

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { arrangeBooking } from '../../testing/bookings';
 import { deviceOf, seated } from '../../testing/call';
+import { publishForm } from '../../testing/forms';
 import { addClient, createPractice } from '../../testing/people';
 import { serverForFile } from '../../testing/per-file';
 
@@ -136,4 +137,15 @@ test('a check-in is stored encrypted, reaches her, and is offered again next tim
   expect(JSON.stringify(await server.db.selectFrom('checkIns').selectAll().execute())).not.toContain('Quiet');
   const next = await arrangeBooking(server, client, { start: booking.end });
   expect(await client.get(`/bookings/${next.id}/check-in`)).toEqual({ answers, confirmed: false });
+});
+
+test('a missing form keeps the client out, and she sees that they are filling it in', async () => {
+  const { practitioner, client, id, arrivals, status } = await session();
+  await publishForm(practitioner);
+  expect(await (await deviceOf(client, id)).join()).toMatchObject({ code: 'forms_missing' });
+  expect([await status(), await arrivals()]).toEqual(['confirmed', []]);
+  await client.post(`/bookings/${id}/filling-forms`);
+  expect(await arrivals()).toMatchObject([{ bookingId: id, state: 'fillingForms' }]);
+  server.clock.advance(21 * MINUTE);
+  expect(await arrivals()).toEqual([]);
 });

@@ -22,8 +22,10 @@ export interface RoomListener {
 export class RoomLine {
   iceServers: IceServer[] = [];
   private seated = false;
+  private closed = false;
   private early: (() => void)[] = [];
   private roundTripMs = 0;
+  private lastCommand: Promise<unknown> | undefined;
   private retry: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -65,17 +67,21 @@ export class RoomLine {
   async command(command: RoomCommand, sitting?: number): Promise<void> {
     const request = { bookingId: this.request.bookingId, sitting };
     const sent = this.seated ? this.socket.timeout(REPLY_MS).emitWithAck(command, request) : undefined;
-    const reply = await sent?.catch(() => undefined);
+    const answered = sent?.catch(() => undefined);
+    this.lastCommand = answered;
+    const reply = await answered;
     if (!reply) throw new Error('That needs a connection. Try again in a moment.');
     if (!reply.ok) throw new Error(reply.message);
     this.listener.onRoom(reply.data);
   }
 
   close(): void {
+    this.closed = true;
     this.seated = false;
     clearTimeout(this.retry);
     this.socket.off();
-    this.socket.disconnect();
+    // The news that a session has ended comes before the answer to ending it.
+    void Promise.resolve(this.lastCommand).then(() => this.socket.disconnect());
   }
 
   /** The server may speak before it answers the join, whose answer a peer connection needs. */
@@ -105,7 +111,7 @@ export class RoomLine {
       .timeout(REPLY_MS)
       .emitWithAck('room:join', this.request)
       .catch(() => undefined);
-    if (!this.socket.connected || this.socket.id !== id) return;
+    if (this.closed || !this.socket.connected || this.socket.id !== id) return;
     if (!reply?.ok) {
       if (reply && reply.status < 429) this.listener.onRefused(reply);
       else this.retryLater(() => void (this.socket.connected && this.join()));

@@ -16,7 +16,7 @@ export function CallNotices({ call, waiting }: { call: CallState; waiting: boole
   // While media flows, losing the server is no concern of theirs.
   const cutOff = stage === 'reconnecting' || (!seated && (stage === 'waiting' || stage === 'alone'));
   return (
-    <ScrollView className="max-h-1/3 grow-0">
+    <ScrollView style={{ flexGrow: 0, maxHeight: '35%' }}>
       <View className="w-full max-w-column gap-2 self-center">
         {cutOff && (
           <Notice tone="warning" icon={WifiSlashIcon} title="Reconnecting…" message="Stay as you are. There is nothing you need to do." />

@@ -107,7 +107,7 @@ function PractitionerWaiting({ details }: { details: RoomDetails | null }): Reac
   );
 }
 
-export function RunningLate({ details }: { details: RoomDetails }): ReactNode {
+function RunningLate({ details }: { details: RoomDetails }): ReactNode {
   const say = api.useMutation('put', '/bookings/{id}/running-late', { meta: { topics: ['call'] } });
   const chosen = say.isPending ? say.variables.body.minutes : details.practitioner.lateMinutes;
   return (
