@@ -3,6 +3,7 @@ import { plainAmount } from '@hypno/contract/payments/money';
 import { type Period, periodSchema } from '@hypno/contract/practices/administration';
 import { standingOf } from '@hypno/contract/practices/payment-standing';
 import { type RawBuilder, sql } from 'kysely';
+import { IS_A_SESSION } from '../booking/read-bookings';
 import type { Api } from '../platform/http/api';
 import type { Scope } from '../platform/scope';
 import { type CsvColumns, csvHeader, csvRows } from './csv';
@@ -20,13 +21,14 @@ const zone = sql`(select timezone from practices)`;
 const practiceTime = (column: string): RawBuilder<string> =>
   sql`to_char(${sql.ref(column)} at time zone ${zone}, 'YYYY-MM-DD HH24:MI')`;
 
-function inBatch(table: string, column: string, { from, to, afterId }: Batch): RawBuilder<boolean> {
-  const time = sql.ref(`${table}.${column}`);
+function inBatch(table: string, timeColumn: string, { from, to, afterId }: Batch): RawBuilder<boolean> {
+  const [alias, column = ''] = timeColumn.split('.');
+  const time = sql.ref(timeColumn);
   const inPeriod = sql<boolean>`${time} >= ${from}::timestamp at time zone ${zone}
     and ${time} < (${to}::date + 1)::timestamp at time zone ${zone}`;
   if (!afterId) return inPeriod;
   const lastTime = sql`(select ${sql.ref(column)} from ${sql.table(table)} where id = ${afterId})`;
-  return sql`${inPeriod} and (${time}, ${sql.ref(`${table}.id`)}) > (${lastTime}, ${afterId}::uuid)`;
+  return sql`${inPeriod} and (${time}, ${sql.ref(`${alias}.id`)}) > (${lastTime}, ${afterId}::uuid)`;
 }
 
 function addExport<Row extends { id: string }>(
@@ -64,12 +66,12 @@ export function exportRoutes(app: Api): void {
     'bookings',
     ({ db }, batch) =>
       db
-        .selectFrom('bookings')
-        .innerJoin('clientProfiles', 'clientProfiles.id', 'bookings.clientProfileId')
-        .innerJoin('services', 'services.id', 'bookings.serviceId')
-        .innerJoin('users', 'users.id', 'bookings.practitionerId')
+        .selectFrom('bookings as b')
+        .innerJoin('clientProfiles', 'clientProfiles.id', 'b.clientProfileId')
+        .innerJoin('services', 'services.id', 'b.serviceId')
+        .innerJoin('users', 'users.id', 'b.practitionerId')
         .select([
-          'bookings.id',
+          'b.id',
           practiceTime('start').as('starts'),
           practiceTime('end').as('ends'),
           'clientProfiles.name as client',
@@ -78,17 +80,18 @@ export function exportRoutes(app: Api): void {
           sql<string>`case when status = 'pending_payment' and hold_expires_at <= scope_now() then 'cancelled' else status::text end`.as(
             'status',
           ),
-          'bookings.priceMinor',
+          'b.priceMinor',
           'paidMinor',
           'currency',
           'packageCreditId',
-          sql<boolean>`exists (select from payments where booking_id = bookings.id and provider = 'test')`.as(
+          sql<boolean>`exists (select from payments where booking_id = b.id and provider = 'test')`.as(
             'simulated',
           ),
         ])
-        .where(inBatch('bookings', 'start', batch))
+        .where(inBatch('bookings', 'b.start', batch))
+        .where(sql<boolean>`${IS_A_SESSION}`)
         .orderBy('start')
-        .orderBy('bookings.id')
+        .orderBy('b.id')
         .limit(BATCH_ROWS)
         .execute(),
     {
@@ -121,7 +124,7 @@ export function exportRoutes(app: Api): void {
           'clientProfiles.name as client',
           'packages.name as packageName',
         ])
-        .where(inBatch('payments', 'createdAt', batch))
+        .where(inBatch('payments', 'payments.createdAt', batch))
         .orderBy('payments.createdAt')
         .orderBy('payments.id')
         .limit(BATCH_ROWS)

@@ -36,7 +36,7 @@ export function ServiceForm({ service }: { service?: Service }): ReactElement {
 
   return (
     <DialogForm action="Save" request={save} onSubmit={submit}>
-      <TextInput label="Name" placeholder="First session" data-autofocus {...form.getInputProps('name')} />
+      <TextInput label="Name" data-autofocus {...form.getInputProps('name')} />
       <NumberInput label="Length in minutes" {...form.getInputProps('durationMin')} />
       <TextInput
         label={`Price (${currency})`}

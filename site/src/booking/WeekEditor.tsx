@@ -18,10 +18,10 @@ interface StretchProps {
 
 function Stretch({ name, hours, onChange, action }: StretchProps): ReactElement {
   const error = weeklyHoursSchema.safeParse(hours).error?.issues[0]?.message;
-  const input = { type: 'time', flex: 1, maw: 150, error: Boolean(error) };
+  const input = { type: 'time', flex: 1, miw: 0, maw: 150, error: Boolean(error) };
   return (
     <Input.Wrapper size="md" error={error}>
-      <Group gap="xs" wrap="nowrap" mb={error ? 4 : 0}>
+      <Group gap={6} wrap="nowrap" mb={error ? 4 : 0}>
         <TextInput
           {...input}
           aria-label={`${name} from`}
@@ -91,7 +91,7 @@ export function WeekEditor({
             Not working
           </Text>
         ) : (
-          <Stack gap="xs" flex="1 1 300px">
+          <Stack gap="xs" flex="1 1 300px" miw={0}>
             {stretches.map((hours, index) => (
               <Stretch
                 key={index}

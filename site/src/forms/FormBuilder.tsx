@@ -89,7 +89,11 @@ function Draft({ template }: { template: FormTemplate }): ReactElement {
               />
             </Group>
             <Suspense>
-              <PdfPage mediaKey={sourcePdfKey} page={page} />
+              <PdfPage
+                mediaKey={sourcePdfKey}
+                page={page}
+                fieldKeys={form.values.fields.map(({ key }) => key)}
+              />
             </Suspense>
           </Stack>
         )}

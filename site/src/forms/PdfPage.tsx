@@ -1,8 +1,8 @@
-import { Paper } from '@mantine/core';
+import { Box, Paper } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { getDocument, GlobalWorkerOptions, type PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { mediaLink } from '../api/media-link';
 import { Loaded } from '../ui/Loaded';
 
@@ -23,32 +23,55 @@ async function openPdf(mediaKey: string): Promise<PDFDocumentProxy> {
   }).promise;
 }
 
-function Drawing({ pdf, page }: { pdf: PDFDocumentProxy; page: number }): ReactElement {
-  const canvasRef = useRef<HTMLCanvasElement>(null);
+/** Where a blank of the PDF begins, as a share of the page. */
+interface Blank {
+  name: string;
+  left: string;
+  top: string;
+}
+
+async function draw(pdf: PDFDocumentProxy, page: number, canvas: HTMLCanvasElement): Promise<Blank[]> {
+  const sheet = await pdf.getPage(page);
+  const viewport = sheet.getViewport({ scale: DRAWN_WIDTH / sheet.getViewport({ scale: 1 }).width });
+  canvas.width = viewport.width;
+  canvas.height = viewport.height;
+  await sheet.render({ canvas, viewport }).promise;
+
+  return (await sheet.getAnnotations()).map(({ fieldName, rect }) => {
+    const [x1, y1, x2, y2] = viewport.convertToViewportRectangle(rect);
+    const left = `${(100 * Math.min(x1, x2)) / viewport.width}%`;
+    return { name: fieldName, left, top: `${(50 * (y1 + y2)) / viewport.height}%` };
+  });
+}
+
+interface Props {
+  page: number;
+  /** Each field's number is shown on its blank, since many PDFs give their fields no usable name. */
+  fieldKeys: string[];
+}
+
+function Drawing({ pdf, page, fieldKeys }: Props & { pdf: PDFDocumentProxy }): ReactElement {
+  const canvas = useRef<HTMLCanvasElement>(null);
+  const [blanks, setBlanks] = useState<Blank[]>();
   useEffect(() => {
-    const canvas = canvasRef.current;
-    if (!canvas) return;
-    void pdf.getPage(page).then(async (sheet) => {
-      const viewport = sheet.getViewport({ scale: DRAWN_WIDTH / sheet.getViewport({ scale: 1 }).width });
-      canvas.width = viewport.width;
-      canvas.height = viewport.height;
-      await sheet.render({ canvas, viewport }).promise;
-      canvas.ariaBusy = 'false';
-    });
+    if (canvas.current) void draw(pdf, page, canvas.current).then(setBlanks);
   }, [pdf, page]);
 
   return (
-    <canvas
-      ref={canvasRef}
-      role="img"
-      aria-label={`Page ${page} of the PDF`}
-      aria-busy
-      style={{ display: 'block', width: '100%' }}
-    />
+    <Box pos="relative" role="img" aria-label={`Page ${page} of the PDF`} aria-busy={!blanks}>
+      <canvas ref={canvas} style={{ display: 'block', width: '100%' }} />
+      {blanks
+        ?.filter(({ name }) => fieldKeys.includes(name))
+        .map(({ name, ...place }, index) => (
+          <span key={index} className="field-marker" style={place}>
+            {fieldKeys.indexOf(name) + 1}
+          </span>
+        ))}
+    </Box>
   );
 }
 
-export default function PdfPage({ mediaKey, page }: { mediaKey: string; page: number }): ReactElement {
+export default function PdfPage({ mediaKey, ...shown }: Props & { mediaKey: string }): ReactElement {
   const pdf = useQuery({
     queryKey: ['pdf', mediaKey],
     queryFn: () => openPdf(mediaKey),
@@ -57,8 +80,8 @@ export default function PdfPage({ mediaKey, page }: { mediaKey: string; page: nu
   return (
     <Loaded query={pdf}>
       {(opened) => (
-        <Paper bg="white" radius="md" mah="calc(100dvh - 184px)" tabIndex={0} style={{ overflowY: 'auto' }}>
-          <Drawing key={page} pdf={opened} page={page} />
+        <Paper bg="white" radius="md" mah="calc(100dvh - 264px)" tabIndex={0} style={{ overflowY: 'auto' }}>
+          <Drawing key={shown.page} pdf={opened} {...shown} />
         </Paper>
       )}
     </Loaded>

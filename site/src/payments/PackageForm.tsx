@@ -38,7 +38,7 @@ export function PackageForm({ bundle }: { bundle?: Package }): ReactElement {
     <DialogForm action="Save" request={save} onSubmit={submit}>
       <TextInput
         label="Name"
-        placeholder="Four-session course"
+
         data-autofocus
         {...form.getInputProps('name')}
       />

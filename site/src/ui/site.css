@@ -18,6 +18,10 @@ body {
   border-color: var(--mantine-color-dimmed);
 }
 
+.mantine-Input-input[type='time'] {
+  padding-inline: 10px 6px;
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 4px;
 }
@@ -61,6 +65,21 @@ body {
 
 .row + .row {
   border-top: 1px solid var(--hairline);
+}
+
+.field-marker {
+  position: absolute;
+  min-width: 16px;
+  padding-inline: 3px;
+  border-radius: 8px;
+  background: var(--mantine-primary-color-filled);
+  color: var(--mantine-color-black);
+  font-size: 10px;
+  font-weight: 700;
+  line-height: 13px;
+  text-align: center;
+  white-space: nowrap;
+  transform: translateY(-50%);
 }
 
 .skip-link {
