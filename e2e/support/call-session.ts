@@ -81,3 +81,20 @@ export async function arrangeSession(server: TestServer, newDevice: () => Promis
   const status = async () => (await client.get(`/bookings/${booking.id}`)).status;
   return { practitioner, client, booking, hers, his, open, bothWait, talk, status };
 }
+
+/** Gives a function that tells whether the banner has shown since, however briefly. */
+export async function watchForBanner(page: Page) {
+  const watch = await page.evaluateHandle(() => {
+    const state = { seen: false };
+    new MutationObserver(() => (state.seen ||= document.body.textContent.includes('Reconnecting'))).observe(
+      document.body,
+      {
+        childList: true,
+        characterData: true,
+        subtree: true,
+      },
+    );
+    return state;
+  });
+  return () => watch.evaluate(({ seen }) => seen);
+}

@@ -53,13 +53,16 @@ export async function endSession(page: Page) {
   await expect(page).toHaveURL(/\/wrap-up\//);
 }
 
-export async function sendBack(page: Page) {
+export async function sendBack(page: Page, timeout?: number) {
   await button(page, 'Client details').click();
   await button(page, 'Send back to the waiting room').click();
-  await expect(page.getByRole('heading', { name: 'Waiting Room' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Waiting Room' })).toBeVisible({ timeout });
 }
 
 /** Uploads a recording and marks it as the practice's way back to alertness. */
 export function addAlertnessRecording(admin: Caller) {
-  return admin.post('/recordings', uploadForm({ title: 'Coming back', returnToAlertness: 'true' }, toneMp3(120), 'back.mp3'));
+  return admin.post(
+    '/recordings',
+    uploadForm({ title: 'Coming back', returnToAlertness: 'true' }, toneMp3(120), 'back.mp3'),
+  );
 }
