@@ -82,6 +82,8 @@ create policy client_and_staff on bookings using (
   or client_profile_id = any ((select scope_profiles())::uuid[])
   or (select scope_is_admin()));
 create index on bookings (practice_id) where status = 'pending_payment';
+create index on bookings (practice_id, start)
+  where status in ('pending_payment', 'confirmed', 'in_waiting', 'in_progress');
 
 -- When a practitioner is taken, and nothing about by whom. A lapsed hold takes nothing.
 create function busy_times(practitioner uuid, except_booking uuid)

@@ -59,7 +59,8 @@ create table payments (
 create index on payments (booking_id);
 create index on payments (client_profile_id);
 create index on payments (practice_id, created_at);
-create index on payments (practice_id) where status = 'pending' and (claimed_at is not null or kind = 'refund');
+create index on payments (practice_id, created_at)
+  where status = 'pending' and (claimed_at is not null or kind = 'refund');
 
 -- A former practitioner still settles the money of the sessions that stayed hers.
 call protect_practice_table('payments');

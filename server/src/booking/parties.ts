@@ -44,6 +44,11 @@ export async function announceToParties(
   work.announce('payments', [clientUserId, practitionerId]);
 }
 
+export const isStaff = ({ roles }: Scope): boolean => roles.some((role) => role !== 'client');
+
+/** Row security says the same for a client, but only said like this does it use the index. */
+export const OF_OWN_PROFILES = sql<boolean>`client_profile_id = any (scope_profiles())`;
+
 export async function managesProfile({ db }: Scope, profileId: string): Promise<boolean> {
   const { rows } = await sql<{ manages: boolean }>`
     select ${profileId}::uuid = any (scope_profiles()) as manages`.execute(db);

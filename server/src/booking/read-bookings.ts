@@ -6,8 +6,10 @@ import { type Instant, msBetween } from '@hypno/contract/time';
 import { type RawBuilder, sql } from 'kysely';
 import type { z } from 'zod';
 import { notFound } from '../platform/refusal';
+import type { Scope } from '../platform/scope';
 import type { Work } from '../platform/work';
 import { practiceTimezone } from './diary';
+import { isStaff, OF_OWN_PROFILES } from './parties';
 import { atPracticeTime } from './practice-time';
 
 type Row = Omit<Booking, 'balanceMinor' | 'balanceDue'>;
@@ -63,8 +65,8 @@ export async function readBooking(work: Work, id: string): Promise<Booking> {
   return booking;
 }
 
-const IS_UPCOMING = sql`(b.status in ('in_waiting', 'in_progress')
-  or (b.status in ('pending_payment', 'confirmed') and b."end" > scope_now()))`;
+const IS_UPCOMING = sql`(b.status in ('pending_payment', 'confirmed', 'in_waiting', 'in_progress')
+  and (b.status in ('in_waiting', 'in_progress') or b."end" > scope_now()))`;
 
 const IS_UNPAID = sql`(b.status = 'pending_payment' or (
   b.status not in ('cancelled', 'no_show') and b.package_credit_id is null
@@ -78,15 +80,16 @@ export const IS_A_SESSION = sql`(b.hold_expires_at is null or b.paid_minor > 0
   or (b.status = 'pending_payment' and b.hold_expires_at > scope_now()))`;
 
 export async function listBookings(
-  work: Work & { practiceId: string },
+  scope: Scope,
   query: z.infer<typeof bookingsQuerySchema>,
 ): Promise<{ bookings: Booking[]; nextOffset: number | null }> {
   const { when, clientProfileId, practitionerId, from, to, offset, limit } = query;
-  const timezone = from || to ? await practiceTimezone(work, work.practiceId) : 'UTC';
+  const timezone = from || to ? await practiceTimezone(scope, scope.practiceId) : 'UTC';
   const at = (date: string, time: string): Instant =>
     new Date(atPracticeTime(date, time, timezone)).toISOString();
   const conditions = [
     IS_A_SESSION,
+    !isStaff(scope) && OF_OWN_PROFILES,
     when && { upcoming: IS_UPCOMING, past: sql`not ${IS_UPCOMING}`, unpaid: IS_UNPAID }[when],
     clientProfileId && sql`b.client_profile_id = ${clientProfileId}`,
     practitionerId && sql`b.practitioner_id = ${practitionerId}`,
@@ -96,7 +99,7 @@ export async function listBookings(
   const order = when === 'past' ? sql`b.start desc, b.id` : sql`b.start, b.id`;
 
   const bookings = await readBookings(
-    work,
+    scope,
     sql`where ${sql.join(conditions, sql` and `)} order by ${order} limit ${limit + 1} offset ${offset}`,
     order,
   );

@@ -11,6 +11,7 @@ import type { DB } from '../../generated/tables';
 import type { Api } from '../platform/http/api';
 import { conflict, invalid, notFound } from '../platform/refusal';
 import type { Scope } from '../platform/scope';
+import { isStaff } from './parties';
 
 /** Prices are in whatever currency the practice has now. */
 export const practiceCurrency = sql<string>`(select currency from practices)`.as('currency');
@@ -29,9 +30,6 @@ export async function readOfferedService(scope: Scope, id: string): Promise<Serv
   return service;
 }
 
-/** Staff also see what has been retired. */
-export const seesRetired = ({ roles }: Scope): boolean => roles.some((role) => role !== 'client');
-
 export function serviceRoutes(app: Api): void {
   app.get(
     '/services',
@@ -42,7 +40,7 @@ export function serviceRoutes(app: Api): void {
     (request) =>
       request.scoped(async (scope) => ({
         services: await selectServices(scope)
-          .$if(!seesRetired(scope), (services) => services.where('active', '=', true))
+          .$if(!isStaff(scope), (services) => services.where('active', '=', true))
           .orderBy('priceMinor')
           .orderBy('name')
           .execute(),

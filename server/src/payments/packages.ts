@@ -6,7 +6,8 @@ import {
   packageSchema,
 } from '@hypno/contract/payments/packages';
 import { z } from 'zod';
-import { practiceCurrency, seesRetired } from '../booking/services';
+import { isStaff } from '../booking/parties';
+import { practiceCurrency } from '../booking/services';
 import { readProfile } from '../clients/profiles';
 import type { Api } from '../platform/http/api';
 import { notFound } from '../platform/refusal';
@@ -27,7 +28,7 @@ export function packageRoutes(app: Api): void {
           .selectFrom('packages')
           .selectAll()
           .select(practiceCurrency)
-          .$if(!seesRetired(scope), (packages) => packages.where('active', '=', true))
+          .$if(!isStaff(scope), (packages) => packages.where('active', '=', true))
           .orderBy('sessions')
           .orderBy('name')
           .execute(),

@@ -3,7 +3,9 @@ import type { Payment, paymentsQuerySchema } from '@hypno/contract/payments/sche
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import type { z } from 'zod';
 import type { DB, Payments } from '../../generated/tables';
+import { isStaff, OF_OWN_PROFILES } from '../booking/parties';
 import { notFound } from '../platform/refusal';
+import type { Scope } from '../platform/scope';
 import type { Work } from '../platform/work';
 
 export type PaymentRow = Selectable<Payments> & Payment;
@@ -29,10 +31,11 @@ export function readPayment(work: Work, id: string): Promise<PaymentRow> {
 }
 
 export async function listPayments(
-  work: Work,
+  scope: Scope,
   { needsAction, bookingId, clientProfileId, search, offset, limit }: z.infer<typeof paymentsQuerySchema>,
 ): Promise<{ payments: Payment[]; nextOffset: number | null }> {
-  let query = selectPayments(work).where((is) => is.and({ bookingId, clientProfileId }));
+  let query = selectPayments(scope).where((is) => is.and({ bookingId, clientProfileId }));
+  if (!isStaff(scope)) query = query.where(OF_OWN_PROFILES);
   if (needsAction === 'true') {
     query = query.where(sql<boolean>`status = 'pending' and (claimed_at is not null or kind = 'refund')`);
   }
