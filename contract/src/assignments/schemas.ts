@@ -134,6 +134,8 @@ export const progressSchema = z.object({
   to: day,
   completion: z.object({ completed: z.int(), counted: z.int() }),
   days: z.array(z.object({ day, completed: z.int(), counted: z.int() })),
+  /** Not yet counted, since the day is not over. */
+  stillDueToday: z.int(),
   listens: z.array(pastListenSchema),
   answers: z.array(answerSchema),
   syncedAt: z.string().nullable(),

@@ -49,6 +49,7 @@ export function openAudio({ uri, startSec = 0, autoplay, onStatus }: AudioReques
   const native = (player ??= createAudioPlayer(null, { keepAudioSessionActive: true, updateInterval: 500 }));
   let stage: 'loading' | 'seeking' | 'ready' | 'closed' = 'loading';
   let wantsToPlay = autoplay;
+  let starting = false;
   let positionSec = startSec;
 
   const report = (state: AudioStatus['state']): void => onStatus?.({ state, positionSec, rate: 1 });
@@ -70,7 +71,8 @@ export function openAudio({ uri, startSec = 0, autoplay, onStatus }: AudioReques
     if (stage === 'ready') {
       // A failed item reports position zero, which would lose the place.
       if (!status.error) positionSec = status.currentTime;
-      report(stateOf(status));
+      const state = stateOf(status);
+      report(state === 'paused' && starting && wantsToPlay ? 'loading' : state);
     } else if (status.error) fail();
     // An event from the previous audio may still be on its way, so the player itself is asked.
     else if (stage === 'loading' && native.isLoaded) moveToStart().catch(fail);
@@ -87,8 +89,12 @@ export function openAudio({ uri, startSec = 0, autoplay, onStatus }: AudioReques
   const audio: OpenAudio = {
     play() {
       wantsToPlay = true;
-      if (stage === 'ready') beginPlayback(native, () => wantsToPlay && stage === 'ready').catch(fail);
-      else if (stage !== 'closed') report('loading');
+      if (stage === 'closed') return;
+      if (stage !== 'ready') return report('loading');
+      starting = true;
+      beginPlayback(native, () => wantsToPlay && stage === 'ready')
+        .catch(fail)
+        .finally(() => (starting = false));
     },
     pause() {
       wantsToPlay = false;

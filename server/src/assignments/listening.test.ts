@@ -69,7 +69,7 @@ test('each night of a repeat stands alone, and the small hours belong to the nig
   await sam.post('/listens', listenTo(assignment, march(2), [[0, 300]]));
   await sam.post('/listens', listenTo(assignment, march(3), [[300, 600]]));
   // Wednesday is unfinished but not over, so it is not counted yet.
-  expect((await progress()).completion).toEqual({ completed: 1, counted: 2 });
+  expect(await progress()).toMatchObject({ completion: { completed: 1, counted: 2 }, stillDueToday: 1 });
 
   server.clock.freeze(march(4, '04:00'));
   expect((await progress()).completion).toEqual({ completed: 1, counted: 3 });

@@ -26,6 +26,16 @@ function countDays({ db }: Scope, { clientProfileId, from, to }: Span, today: Da
     .execute();
 }
 
+async function countStillDue({ db }: Scope, clientProfileId: string, today: Day): Promise<number> {
+  const { count } = await db
+    .selectFrom('assignmentOccurrences')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where((eb) => eb.and({ clientProfileId, day: today, paused: false, withdrawn: false }))
+    .where('completedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 function readListens({ db }: Scope, { clientProfileId, from, to }: Span): Promise<PastListen[]> {
   return db
     .selectFrom('listens')
@@ -78,6 +88,7 @@ export async function readProgress(scope: Scope, { id, today }: AssignedClient, 
     today,
     days,
     completion: { completed: total('completed'), counted: total('counted') },
+    stillDueToday: await countStillDue(scope, id, today),
     listens: await readListens(scope, span),
     answers: await readAnswers(scope, span),
     syncedAt: device?.syncedAt ?? null,

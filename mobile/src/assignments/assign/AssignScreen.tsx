@@ -40,8 +40,8 @@ export function AssignScreen(): ReactNode {
 
   const items = useMemo(() => [...(library.data?.items ?? [])].sort(personalFirst), [library.data]);
   const find = useMemo(() => searchIn(items, ({ title, prompt }) => `${title} ${prompt ?? ''}`), [items]);
-  const found = find(search);
   const running = new Set(list.data?.assignments.filter(isRunning).map(({ contentItemId }) => contentItemId));
+  const found = find(search).sort((a, b) => Number(running.has(a.id)) - Number(running.has(b.id)));
   const chosen = items.filter(({ id }) => chosenIds.includes(id) && !running.has(id));
   const choose = (id: string, on: boolean): void =>
     setChosenIds((ids) => [...ids.filter((other) => other !== id), ...(on ? [id] : [])]);

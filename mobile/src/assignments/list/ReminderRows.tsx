@@ -24,7 +24,7 @@ export function ReminderRows(): ReactNode {
       <SwitchRow
         icon={BellIcon}
         title="Daily reminder"
-        detail={refused ? 'Allow notifications in this device’s settings first.' : 'Only on days with something left to do'}
+        detail={refused ? 'Allow notifications in this device’s settings first.' : 'On days with something to do'}
         value={time !== null}
         onChange={(on) => void toggle(on)}
       />

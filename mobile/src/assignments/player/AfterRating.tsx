@@ -1,4 +1,4 @@
-import type { Assignment } from '@hypno/contract/assignments/schemas';
+import type { Assignment, Listen } from '@hypno/contract/assignments/schemas';
 import { MINUTE } from '@hypno/contract/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,8 +13,8 @@ import { wantsAfterRating } from './after-rating';
 import { usePlayer } from './player-store';
 import { RatingScale } from './RatingScale';
 
-/** Asks about the latest listen to any of these, when it is time to. Otherwise it draws nothing. */
-export function AfterRating({ assignments }: { assignments: Assignment[] }): ReactNode {
+/** The latest listen to any of these, when it is time to ask how it left them. */
+export function useListenToRate(assignments: Assignment[]): { listen: Listen; assignment: Assignment } | null {
   const now = useNow(MINUTE);
   const { listens } = useRecentListens();
   const { unratedListenId } = useListeningPreferences();
@@ -23,7 +23,13 @@ export function AfterRating({ assignments }: { assignments: Assignment[] }): Rea
   const listen = listens.findLast(({ assignmentId }) => assignments.some(({ id }) => id === assignmentId));
   const assignment = assignments.find(({ id }) => id === listen?.assignmentId);
   if (listening || !listen || !assignment || listen.id === unratedListenId) return null;
-  if (!wantsAfterRating(listen, assignment, now)) return null;
+  return wantsAfterRating(listen, assignment, now) ? { listen, assignment } : null;
+}
+
+export function AfterRating({ assignments }: { assignments: Assignment[] }): ReactNode {
+  const toRate = useListenToRate(assignments);
+  if (!toRate) return null;
+  const { listen, assignment } = toRate;
 
   const rate = (ratingAfter: number): void => {
     saveListen({ ...listen, ratingAfter });

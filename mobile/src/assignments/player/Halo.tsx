@@ -25,6 +25,20 @@ const RINGS = [
   { r: 47, fillOpacity: 0, strokeOpacity: 0.04 },
 ];
 
+// Across, down and brightness, in hundredths of the halo.
+const STARS = [
+  [6, 22, 50],
+  [17, 7, 30],
+  [33, 3, 45],
+  [71, 6, 30],
+  [88, 14, 60],
+  [97, 39, 30],
+  [93, 76, 45],
+  [79, 92, 25],
+  [21, 90, 35],
+  [3, 64, 30],
+] as const;
+
 /** A dim glow that breathes while the recording plays. */
 export function Halo({ item, breathing, size }: { item: Marked; breathing: boolean; size: number }): ReactNode {
   const { Glyph, tone } = lookOf(item);
@@ -46,6 +60,15 @@ export function Halo({ item, breathing, size }: { item: Marked; breathing: boole
 
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
+      {item.endsAsleep && (
+        <View className="absolute">
+          <Svg width={size} height={size} viewBox="0 0 100 100">
+            {STARS.map(([x, y, brightness]) => (
+              <Circle key={x} cx={x} cy={y} r={0.2 + brightness / 200} fill={colors[tone]} fillOpacity={brightness / 100} />
+            ))}
+          </Svg>
+        </View>
+      )}
       <Animated.View style={[{ position: 'absolute' }, swell]}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Defs>

@@ -1,9 +1,11 @@
 import type { Assignment } from '@hypno/contract/assignments/schemas';
 import { occurrenceOn } from '@hypno/contract/assignments/status';
+import { MINUTE } from '@hypno/contract/time';
 import { Redirect, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useNow } from '@/api/clock';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -14,11 +16,12 @@ import { OwnAssignment } from '../OwnAssignment';
 import { PractitionerNote } from '../PractitionerNote';
 import { useListeningDay } from '../queries';
 import { describeEnding, describeLength } from '../wording';
-import { AfterRating } from './AfterRating';
+import { AfterRating, useListenToRate } from './AfterRating';
 import { BeforeRating } from './BeforeRating';
 import { Halo } from './Halo';
 import type { PlaybackState } from './playback';
 import { cue, dropIfIdle, usePlayer } from './player-store';
+import { hasBeenAway } from './resume';
 import { SAFETY_WARNING, startListening } from './start-listening';
 import { Position, Transport } from './Transport';
 
@@ -45,7 +48,12 @@ function describeMoment(assignment: Assignment, state: PlaybackState['state'], t
 function Player({ assignment }: { assignment: Assignment }): ReactNode {
   const mine = ({ current }: { current: PlaybackState | null }): PlaybackState | null =>
     current?.assignment.id === assignment.id ? current : null;
-  const state = usePlayer((player) => mine(player)?.state ?? 'cued');
+  const held = usePlayer((player) => mine(player)?.state ?? 'cued');
+  const sounding = held === 'playing' || held === 'loading';
+  // The screen is often left open overnight, and should greet the next visit as a fresh one.
+  const away = hasBeenAway(assignment, Date.parse(useNow(MINUTE))) && !sounding;
+  const state = away ? 'cued' : held;
+  const asksAfter = useListenToRate([assignment]) !== null && state !== 'paused';
   const problem = usePlayer((player) => mine(player)?.problem);
   const mediaKey = assignment.mediaKey ?? '';
   const downloadFailed = useDownloads((downloads) => downloads[mediaKey]?.state === 'failed');
@@ -53,18 +61,26 @@ function Player({ assignment }: { assignment: Assignment }): ReactNode {
   const today = useListeningDay();
   const { height } = useWindowDimensions();
 
-  useFocusEffect(useCallback(() => cue(assignment), [assignment]));
+  useFocusEffect(
+    useCallback(() => {
+      if (away && held === 'ended') dropIfIdle();
+      cue(assignment);
+    }, [assignment, away, held]),
+  );
   useFocusEffect(useCallback(() => dropIfIdle, []));
+  useEffect(() => {
+    if (held === 'playing') setRatingBefore(null);
+  }, [held]);
 
   const onPlay = (): void => void startListening(assignment, state === 'cued' ? ratingBefore : undefined);
-  const asksAfter = state === 'ended' && !assignment.endsAsleep;
+  const inviting = state === 'cued' && !asksAfter;
   const controls = (
     <View className="gap-3">
       <Position assignment={assignment} />
       <Transport
         assignment={assignment}
-        sounding={state === 'playing' || state === 'loading'}
-        inviting={state === 'cued'}
+        sounding={sounding}
+        inviting={inviting}
         onPlay={onPlay}
       />
       <View className="flex-row items-center justify-center gap-1.5 py-2">
@@ -80,19 +96,19 @@ function Player({ assignment }: { assignment: Assignment }): ReactNode {
     <Screen action={<DownloadButton assignment={assignment} />} footer={controls}>
       <View className="grow items-center justify-center gap-2">
         <Halo item={assignment} breathing={state === 'playing'} size={Math.min(320, height * (asksAfter ? 0.16 : 0.33))} />
-        <Text variant="title" numberOfLines={3} className="text-center font-medium">
+        <Text variant="title" tone={sounding ? 'muted' : 'foreground'} numberOfLines={3} className="text-center font-medium">
           {assignment.title}
         </Text>
         <Text variant="detail" aria-live="polite" className="text-center">
           {describeMoment(assignment, state, today)}
         </Text>
-        {state === 'cued' && <BeforeRating value={ratingBefore} onChange={setRatingBefore} />}
+        {inviting && <BeforeRating value={ratingBefore} onChange={setRatingBefore} />}
       </View>
       {problem ? <Notice tone="warning" message={problem} /> : null}
       {downloadFailed && !problem && state === 'cued' && (
         <Notice message="The download did not finish. You can still listen while you are online." />
       )}
-      {state === 'cued' && <PractitionerNote assignment={assignment} />}
+      {inviting && <PractitionerNote assignment={assignment} />}
       {asksAfter && <AfterRating assignments={[assignment]} />}
     </Screen>
   );

@@ -20,7 +20,7 @@ export function RatingScale({ value, onChange }: { value: number | null; onChang
               label={String(rating)}
               selected={rating === value}
               onPress={() => onChange(rating)}
-              className="px-0"
+              className={rating === value ? 'px-0' : 'bg-default px-0'}
             />
           ))}
         </View>

@@ -34,7 +34,7 @@ function SkipButton({ assignment, seconds }: { assignment: Assignment; seconds: 
       onPress={() => skip(assignment, seconds)}
       className={`size-16 ${pressable}`}
     >
-      <Glyph size={42} color={colors.muted} weight="light" />
+      <Glyph size={50} color={colors.muted} weight="thin" />
       <Text variant="small" allowFontScaling={false} className="absolute text-[12px] font-semibold">
         {SKIP_SEC}
       </Text>

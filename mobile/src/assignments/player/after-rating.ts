@@ -20,5 +20,5 @@ export function wantsAfterRating(
   const sinceMs = msBetween(listen.lastHeardAt, now);
   if (!endsAsleep) return sinceMs < 3 * HOUR;
   const isMorning = listeningDay(now, listen.utcOffsetMin) > dayOfListen(listen);
-  return isMorning && sinceMs >= SHORTEST_SLEEP_MS && sinceMs < 24 * HOUR;
+  return isMorning && sinceMs >= SHORTEST_SLEEP_MS && sinceMs < 16 * HOUR;
 }

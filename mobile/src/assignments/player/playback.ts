@@ -24,6 +24,7 @@ export interface PlaybackState {
 /** One assigned recording in the player: finds its audio, mends a broken stream, and records the listen. */
 export class Playback {
   ratingBefore: number | null = null;
+  lastHeardAt = '';
   private audio: OpenAudio | undefined;
   private linkExpiresAt: string | undefined;
   /** Stands for the load in hand. Replies and events from any other are ignored. */
@@ -40,10 +41,6 @@ export class Playback {
   ) {
     this.now = { assignment, positionSec, state: 'cued', problem: null };
     publish(this.now);
-  }
-
-  get lastHeardAt(): string | undefined {
-    return this.sitting?.lastHeardAt;
   }
 
   get isSounding(): boolean {
@@ -107,12 +104,15 @@ export class Playback {
 
   private onStatus(status: AudioStatus): void {
     const { state, positionSec } = status;
+    // Left paused overnight, the next sound must begin a listen of its own day.
+    if (!this.sitting?.isFresh) this.sitting = undefined;
     // Play may come from the lock screen, so a listen begins when sound does.
-    if (state === 'playing' && !this.sitting?.isFresh) {
+    if (state === 'playing' && !this.sitting) {
       this.sitting = new Sitting(this.now.assignment, this.practiceId, this.now.positionSec, this.ratingBefore);
       this.ratingBefore = null;
     }
     this.sitting?.observe(status);
+    this.lastHeardAt = this.sitting?.lastHeardAt ?? this.lastHeardAt;
 
     if (state === 'failed') return this.recover();
     if (state === 'ended') return this.finish();

@@ -10,12 +10,16 @@ export interface ResumePoint {
   wasAway: boolean;
 }
 
+export function hasBeenAway({ resume }: Pick<Assignment, 'resume'>, nowMs: number): boolean {
+  return resume !== null && nowMs - Date.parse(resume.at) >= AWAY_MS;
+}
+
 export function resumePoint(
   { resume, durationSec }: Pick<Assignment, 'resume' | 'durationSec'>,
   nowMs: number,
 ): ResumePoint | null {
   if (!resume || durationSec === null) return null;
-  const { positionSec, at } = resume;
+  const { positionSec } = resume;
   if (positionSec < NOT_WORTH_RESUMING_SEC || positionSec > durationSec - NOT_WORTH_RESUMING_SEC) return null;
-  return { positionSec, wasAway: nowMs - Date.parse(at) >= AWAY_MS };
+  return { positionSec, wasAway: hasBeenAway({ resume }, nowMs) };
 }

@@ -7,7 +7,7 @@ import { ListGroup, Row } from '@/ui/List';
 import { Text } from '@/ui/Text';
 import { formatDay } from '@/ui/time';
 import { WEEKDAY_NAMES } from '../wording';
-import { calendarWeeks, type CalendarDay } from './calendar';
+import { calendarWeeks, tallyOf, type CalendarDay } from './calendar';
 import { ListenRow } from './ListenRow';
 
 type Mark = Exclude<CalendarDay['mark'], 'outside'>;
@@ -22,11 +22,11 @@ const MARKS: Record<Mark, { label: string; shape: string; ink: string }> = {
 };
 
 export function ListeningCalendar({ progress }: { progress: Progress }): ReactNode {
-  const { today, listens, days } = progress;
+  const { today, listens } = progress;
   const [picked, setPicked] = useState<string>();
   const shown = picked ?? listens[0]?.day;
   const listensThen = listens.filter(({ day }) => day === shown);
-  const due = days.find(({ day }) => day === shown);
+  const due = shown === undefined ? undefined : tallyOf(shown, progress);
 
   return (
     <>
@@ -74,7 +74,7 @@ export function ListeningCalendar({ progress }: { progress: Progress }): ReactNo
       </Card>
       {shown && (
         <ListGroup>
-          <Row title={formatDay(shown, today)} tone="muted" value={due ? `${due.completed} of ${due.counted} done` : listensThen.length > 0 ? undefined : 'No listening'} />
+          <Row title={formatDay(shown, today)} tone="muted" value={due?.asked ? `${due.completed} of ${due.asked} done` : listensThen.length > 0 ? undefined : 'No listening'} />
           {listensThen.map((listen) => (
             <ListenRow key={listen.id} listen={listen} />
           ))}

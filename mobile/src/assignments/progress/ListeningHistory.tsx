@@ -17,6 +17,8 @@ import { ListeningCalendar } from './ListeningCalendar';
 import { isRated } from './ratings';
 import { RatingsChart } from './RatingsChart';
 
+const shortDay = (day: string): string => format(parseISO(day), 'd MMM');
+
 export function ClientAnswers({ progress: { answers, today } }: { progress: Progress }): ReactNode {
   const captioned = answers.map((answer) => ({ ...answer, caption: `${answer.title} · ${formatDay(answer.day, today)}` }));
   return <AnswerList title="Activity answers" answers={captioned} />;
@@ -38,7 +40,7 @@ export function ListeningHistory({ clientProfileId, today }: { clientProfileId: 
   );
   return (
     <>
-      <Section title={`${format(parseISO(from), 'd MMM')} – ${formatDate(to)}`} action={pager}>
+      <Section title={`Listening · ${shortDay(from)} – ${to.slice(0, 4) === today.slice(0, 4) ? shortDay(to) : formatDate(to)}`} action={pager}>
         <QueryState query={query}>{(progress) => <ListeningCalendar key={progress.to} progress={progress} />}</QueryState>
       </Section>
       {data?.listens.some(isRated) && (

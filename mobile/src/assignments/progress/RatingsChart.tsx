@@ -15,7 +15,7 @@ const GRID = [10, 5, 0];
 
 const yOf = (rating: number): number => HEIGHT - INSET - (rating / 10) * (HEIGHT - 2 * INSET);
 
-export function describeAverage(listens: PastListen[]): string | undefined {
+function describeAverage(listens: PastListen[]): string | undefined {
   const average = averageRatings(listens);
   if (!average) return undefined;
   return `Calm went from ${average.before} to ${average.after}${average.count > 1 ? ' on average' : ''}`;

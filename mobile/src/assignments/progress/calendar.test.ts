@@ -16,6 +16,7 @@ test('marks each day, in whole weeks from Monday', () => {
       { day: '2027-03-06', completed: 1, counted: 2 },
     ],
     listens: [listenOn('2027-03-05'), listenOn('2027-03-07')],
+    stillDueToday: 1,
     answers: [],
     syncedAt: null,
   });

@@ -7,13 +7,20 @@ export interface CalendarDay {
   mark: 'done' | 'partly' | 'missed' | 'extra' | 'empty' | 'outside';
 }
 
-function markOf(day: string, { from, to, days, listens }: Progress): CalendarDay['mark'] {
-  if (day < from || day > to) return 'outside';
+/** Unlike completion, this takes in what today still asks for. */
+export function tallyOf(day: string, { days, today, stillDueToday }: Progress): { completed: number; asked: number } {
   const { completed = 0, counted = 0 } = days.find((each) => each.day === day) ?? {};
-  const listened = listens.some((listen) => listen.day === day && listen.ranges.length > 0);
-  if (counted === 0) return listened ? 'extra' : 'empty';
-  if (completed === counted) return 'done';
-  return completed > 0 || listened ? 'partly' : 'missed';
+  return { completed, asked: counted + (day === today ? stillDueToday : 0) };
+}
+
+function markOf(day: string, progress: Progress): CalendarDay['mark'] {
+  if (day < progress.from || day > progress.to) return 'outside';
+  const { completed, asked } = tallyOf(day, progress);
+  const listened = progress.listens.some((listen) => listen.day === day && listen.ranges.length > 0);
+  if (asked === 0) return listened ? 'extra' : 'empty';
+  if (completed === asked) return 'done';
+  if (completed > 0 || listened) return 'partly';
+  return day === progress.today ? 'empty' : 'missed';
 }
 
 /** Whole weeks, Monday first, that cover the days of `progress`. */

@@ -1,8 +1,17 @@
 import type { Range } from '@hypno/contract/assignments/ranges';
 import type { Assignment } from '@hypno/contract/assignments/schemas';
+import { isOpen } from '@hypno/contract/assignments/status';
 import { formatSeconds } from '@/ui/time';
 import { countDone, nameDay, percentOn } from '../wording';
 
+const STATUS_NAMES: Record<Assignment['status'], string> = {
+  assigned: 'Not started',
+  in_progress: 'In progress',
+  completed: 'Completed',
+  ended: 'Ended',
+  paused: 'Paused',
+  withdrawn: 'Withdrawn',
+};
 const MOST_STRETCHES_NAMED = 3;
 
 /** Where an assignment stands, for its practitioner. */
@@ -10,14 +19,13 @@ export function describeStanding(assignment: Assignment, today: string): string 
   const { status, repeat, occurrences } = assignment;
   if (repeat) {
     const { done, asked } = countDone(assignment);
-    if (status === 'assigned') return `Not started · 0 of ${asked} done`;
-    const prefix = { completed: 'Completed · ', ended: 'Ended · ', paused: 'Paused · ', withdrawn: 'Withdrawn · ', in_progress: '' };
-    return `${prefix[status]}${done} of ${asked} done`;
+    const missed = occurrences.filter(({ day, paused, completedAt }) => day < today && !paused && !completedAt).length;
+    const counts = `${done} of ${asked} done`;
+    if (isOpen(assignment)) return missed > 0 ? `${counts} · ${missed} missed` : counts;
+    return `${STATUS_NAMES[status]} · ${counts}`;
   }
   if (status === 'completed') return `Completed ${nameDay(occurrences[0]?.day ?? today, today)}`;
-  if (status === 'withdrawn') return 'Withdrawn';
-  if (status === 'paused') return 'Paused';
-  return status === 'in_progress' ? `In progress · ${percentOn(assignment, today)}% heard` : 'Not started';
+  return status === 'in_progress' ? `In progress · ${percentOn(assignment, today)}% heard` : STATUS_NAMES[status];
 }
 
 export function percentDone(assignment: Assignment, today: string): number {
