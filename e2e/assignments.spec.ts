@@ -11,6 +11,8 @@ import { expect, test } from './support/fixtures';
 const hoursBehind = new Date().getUTCHours() - 12;
 const timezoneId = `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
 
+const BYTES_A_MINUTE = toneMp3(60).length;
+
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const positionOf = (page: Page) => page.locator('audio').evaluate((audio: HTMLAudioElement) => audio.currentTime);
@@ -87,12 +89,14 @@ test('work done offline survives a reload, and arrives once on its own day', asy
   await expect(button(client, /Quiet shore.*Downloaded/)).toBeVisible();
 
   await client.context().setOffline(true);
+  await button(client, /Three good moments/).click();
+  await client.getByLabel('Your answer').fill('The walk home');
+  await button(client, 'Back').click();
   await button(client, /Quiet shore/).click();
   await playFirstTime(client);
   await client.getByRole('radio', { name: '8' }).click();
   await button(client, 'Back').click();
   await button(client, /Three good moments/).click();
-  await client.getByLabel('Your answer').fill('The walk home');
   await expect(shown(client, 'Draft saved on this device')).toBeVisible();
   await client.reload();
   await expect(client.getByLabel('Your answer')).toHaveValue('The walk home');
@@ -127,12 +131,15 @@ test('a failed download still streams, through a link that expires on the way', 
 
   const client = await newDevice({ timezoneId });
   const statuses: number[] = [];
+  let expire = () => {};
+  const expired = new Promise<void>((resolve) => (expire = resolve));
   await client.route('**/files/**', async (route) => {
     const request = route.request();
     if (request.resourceType() !== 'media') return route.abort();
-    // A minute of audio at a time, so that the player has to come back to its link.
+    // A minute of audio at a time, and none past the sixth until the link has expired.
     const from = Number(/\d+/.exec((await request.headerValue('range')) ?? '0'));
-    const response = await route.fetch({ headers: { range: `bytes=${from}-${from + 240_000}` } });
+    if (from > 6 * BYTES_A_MINUTE) await expired;
+    const response = await route.fetch({ headers: { range: `bytes=${from}-${from + BYTES_A_MINUTE}` } });
     statuses.push(response.status());
     await route.fulfill({ response });
   });
@@ -144,6 +151,7 @@ test('a failed download still streams, through a link that expires on the way', 
   await expect.poll(() => positionOf(client)).toBeGreaterThan(1);
 
   server.clock.advance(30 * MINUTE);
+  expire();
   const slider = client.getByRole('slider', { name: 'Position' });
   await slider.click({ position: { x: (await slider.boundingBox())!.width * 0.95, y: 20 } });
   await expect.poll(() => statuses).toContain(410);
