@@ -2,10 +2,10 @@ import type { Ending } from '@hypno/contract/library/schemas';
 import { create } from 'zustand';
 import { ApiError, GENERAL_FAILURE, unreachable } from '@/api/errors';
 import { defineWrite } from '@/api/pending-writes';
-import { personStore } from '@/api/person-store';
+import { onSignOut, personStore } from '@/api/person-store';
 import { tokenFor } from '@/api/practice-tokens';
 import { refreshTopics } from '@/api/query-client';
-import { discardAudio, uploadAudio } from '@/device/own-audio';
+import { discardAllAudio, discardAudio, uploadAudio } from '@/device/own-audio';
 import type { OwnAudio, UploadReply } from '@/device/own-audio-types';
 import { serverUrl } from '@/device/server-url';
 
@@ -32,7 +32,9 @@ export function keepRecording(recording: PersonalRecording): void {
 }
 
 export async function dropRecording({ audio }: PersonalRecording): Promise<void> {
-  usePersonalRecordings.setState(({ kept }) => ({ kept: kept.filter((other) => other.audio.id !== audio.id) }));
+  usePersonalRecordings.setState(({ kept }) => ({
+    kept: kept.filter((other) => other.audio.id !== audio.id),
+  }));
   await discardAudio(audio);
 }
 
@@ -41,7 +43,10 @@ function errorOf({ status, body }: UploadReply): ApiError {
     return new ApiError(status, JSON.parse(body));
   } catch {
     // A proxy in front of the server answers with a page.
-    return new ApiError(status, { code: 'failed', message: status === 413 ? 'That file is too large to upload.' : GENERAL_FAILURE });
+    return new ApiError(status, {
+      code: 'failed',
+      message: status === 413 ? 'That file is too large to upload.' : GENERAL_FAILURE,
+    });
   }
 }
 
@@ -60,3 +65,5 @@ export const uploadWrites = defineWrite<PersonalRecording>('personal-recording',
     onProgress(undefined);
   }
 });
+
+onSignOut((_userId, forGood) => forGood && discardAllAudio());

@@ -6,6 +6,10 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactNode } from 'react';
 import { useIdentity } from '@/api/identity';
 import { refreshTopics } from '@/api/query-client';
+import { SuggestSession } from '@/booking/SuggestSession';
+import { SubmittedForms } from '@/forms/SubmittedForms';
+import { ComingOfAge } from '@/guardians/ComingOfAge';
+import { SharedReflections } from '@/reflections/SharedReflections';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListGroup, Row } from '@/ui/List';
@@ -31,11 +35,34 @@ export function ClientProfileScreen(): ReactNode {
     <Screen
       title={client?.name ?? 'Client'}
       subtitle={client?.guardianName ? `Guardian: ${client.guardianName}` : client?.email}
-      action={isMine && <IconButton icon={ChatCircleIcon} label="Message" variant="secondary" onPress={() => router.push(`/conversation/${id}`)} />}
-      footer={isMine && <Button icon={PlusIcon} label="Assign" onPress={() => router.push(`/assign/${id}`)} />}
+      action={
+        isMine && (
+          <IconButton
+            icon={ChatCircleIcon}
+            label="Message"
+            variant="secondary"
+            onPress={() => router.push(`/conversation/${id}`)}
+          />
+        )
+      }
+      footer={
+        isMine && <Button icon={PlusIcon} label="Assign" onPress={() => router.push(`/assign/${id}`)} />
+      }
       onRefresh={() => refreshTopics('assignments', 'clients', 'booking')}
     >
-      {hasMoved ? <Notice message={`${client.name} now sees ${client.practitionerName}.`} /> : <Homework clientProfileId={id} />}
+      {isMine && <ComingOfAge clientProfileId={id} />}
+      {hasMoved ? (
+        <Notice message={`${client.name} now sees ${client.practitionerName}.`} />
+      ) : (
+        <Homework clientProfileId={id} />
+      )}
+      {isMine && (
+        <>
+          <SharedReflections clientProfileId={id} />
+          <SubmittedForms clientProfileId={id} />
+          <SuggestSession clientProfileId={id} />
+        </>
+      )}
     </Screen>
   );
 }
@@ -51,7 +78,11 @@ function Homework({ clientProfileId }: { clientProfileId: string }): ReactNode {
       {({ assignments, today, hasEarlier }) => {
         if (assignments.length === 0 && !hasEarlier) {
           return (
-            <EmptyState icon={HeadphonesIcon} title="Nothing assigned yet" message="Assign a recording or an activity, and you will see here how it goes between sessions." />
+            <EmptyState
+              icon={HeadphonesIcon}
+              title="Nothing assigned yet"
+              message="Assign a recording or an activity, and you will see here how it goes between sessions."
+            />
           );
         }
         const finished = assignments.filter((assignment) => !isRunning(assignment));
@@ -62,7 +93,12 @@ function Homework({ clientProfileId }: { clientProfileId: string }): ReactNode {
             <ListGroup title="Assignments">
               <AssignedRows assignments={[...assignments.filter(isRunning), ...shown]} today={today} />
               {(hasEarlier || shown.length < finished.length) && (
-                <Row title="Show earlier" tone="accent" trailing={null} onPress={() => setEarlier((earlier ?? 0) + EARLIER_AT_A_TIME)} />
+                <Row
+                  title="Show earlier"
+                  tone="accent"
+                  trailing={null}
+                  onPress={() => setEarlier((earlier ?? 0) + EARLIER_AT_A_TIME)}
+                />
               )}
             </ListGroup>
             <ListeningHistory clientProfileId={clientProfileId} today={today} />
