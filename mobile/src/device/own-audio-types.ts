@@ -26,8 +26,3 @@ export interface VoiceRecorder {
   /** The length so far, and the loudness now from 0 to 1. */
   read: () => { seconds: number; level: number };
 }
-
-export function levelFromDecibels(decibels: number): number {
-  const quietRoom = -55;
-  return Math.min(1, Math.max(0, 1 - decibels / quietRoom));
-}

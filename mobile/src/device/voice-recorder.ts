@@ -6,8 +6,9 @@ import {
 } from 'expo-audio';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo } from 'react';
+import { meterLevel } from './capture-types';
 import { keepAudio } from './own-audio';
-import { levelFromDecibels, type VoiceRecorder } from './own-audio-types';
+import type { VoiceRecorder } from './own-audio-types';
 
 // AAC in an M4A file, which both phones play and the server stores as it comes.
 const SPEECH = {
@@ -44,7 +45,7 @@ export function useVoiceRecorder(): VoiceRecorder {
       },
       read() {
         const { durationMillis, metering = -Infinity } = recorder.getStatus();
-        return { seconds: durationMillis / 1000, level: levelFromDecibels(metering) };
+        return { seconds: durationMillis / 1000, level: meterLevel(metering) };
       },
     }),
     [recorder],

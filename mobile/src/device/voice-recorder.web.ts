@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { levelFromDecibels, type VoiceRecorder } from './own-audio-types';
+import { meterLevel } from './capture-types';
+import type { VoiceRecorder } from './own-audio-types';
 import { keepAudio } from './own-audio.web';
 
 const AAC = 'audio/mp4;codecs=mp4a.40.2';
@@ -50,7 +51,7 @@ function createRecorder(): VoiceRecorder & { release: () => void } {
       const samples = new Float32Array(take.meter.fftSize);
       take.meter.getFloatTimeDomainData(samples);
       const power = samples.reduce((total, sample) => total + sample * sample, 0) / samples.length;
-      return { seconds: take.context.currentTime, level: levelFromDecibels(10 * Math.log10(power)) };
+      return { seconds: take.context.currentTime, level: meterLevel(10 * Math.log10(power)) };
     },
     release,
   };
