@@ -25,13 +25,13 @@
       textarea {
         resize: none;
       }
-      /* The kit moves the thumb with a `start` style, which browsers do not have. */
-      .switch__thumb {
-        left: 2px;
-        transition: left 150ms;
+      :focus-visible {
+        outline: 2px solid #968ff8;
+        outline-offset: -2px;
       }
-      [aria-checked='true'] > .switch__thumb {
-        left: calc(100% - 30px);
+      /* Focusing a field in a sheet that is still sliding in would otherwise scroll the sheet's frame. */
+      [data-testid='sheet-frame'] > div {
+        overflow: clip !important;
       }
     </style>
   </head>

@@ -6,7 +6,9 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { splitCommon } from './split-common.mjs';
 
+const BASE_PATH = '/app';
 const { resolve } = createRequire(import.meta.url);
 
 execFileSync(
@@ -14,9 +16,11 @@ execFileSync(
   [resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', 'dist', '--max-workers', '2'],
   {
     stdio: 'inherit',
-    env: { ...process.env, WEB_BASE_PATH: '/app', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, WEB_BASE_PATH: BASE_PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   },
 );
+
+await splitCommon('dist', BASE_PATH);
 
 // pdf.js is served as it comes, and fetched only by a form that shows a PDF.
 const pdfjs = path.dirname(resolve('pdfjs-dist/package.json'));

@@ -7,7 +7,6 @@ import { api } from '@/api/client';
 import { isRefusal, type ApiError } from '@/api/errors';
 import { useAccount } from '@/api/identity';
 import { askToSignOut } from '@/signin/leave';
-import { SignInSteps } from '@/signin/SignInSteps';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { goBack, goHome } from '@/ui/navigation';
@@ -16,11 +15,10 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { AcceptanceForm } from './AcceptanceForm';
 
-/** Sign-in happens on this same route, so the code survives it. */
 export function InvitationScreen(): ReactNode {
   const { code } = useLocalSearchParams<{ code: string }>();
   const user = useAccount(({ account }) => account?.identity.user);
-  return user ? <Invitation key={user.id} code={code} email={user.email} /> : <SignInSteps invited />;
+  return user && <Invitation key={user.id} code={code} email={user.email} />;
 }
 
 function Invitation({ code, email }: { code: string; email: string }): ReactNode {

@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PlayerLayer } from '@/assignments/PlayerLayer';
 import { CallLayer } from '@/call/CallLayer';
+import { useNotifications } from '@/settings/use-notifications';
 import { useDock } from '@/ui/frame';
 
 /** What outlives any one screen. Its bars rest above the tab bar or the screen's footer. */
 export function Layers(): ReactNode {
   const floor = useDock((dock) => dock.floor);
+  useNotifications();
   return (
     <View
       pointerEvents="box-none"
@@ -19,9 +21,6 @@ export function Layers(): ReactNode {
         onLayout={({ nativeEvent }) => useDock.setState({ height: nativeEvent.layout.height })}
       >
         <CallLayer />
-
-        {/* keep this line between the two */}
-
         <PlayerLayer />
       </View>
     </View>

@@ -3,11 +3,11 @@ import { DarkTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
 import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Uniwind } from 'uniwind';
 import { useAccount, useMember } from '@/api/identity';
 import { stayLive } from '@/api/live';
 import { queryClient } from '@/api/query-client';
+import { GestureRoot } from '@/device/GestureRoot';
 import { Overlays } from '@/ui/Overlays';
 import { colors } from '@/ui/theme';
 import { Gate } from './Gate';
@@ -30,14 +30,14 @@ export function RootLayout(): ReactNode {
   }, []);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: colors.background }}>
       <HeroUINativeProviderRaw config={kitConfig}>
         <QueryClientProvider client={queryClient}>
           <ThemeProvider value={navigationTheme}>{started && <Screens />}</ThemeProvider>
         </QueryClientProvider>
       </HeroUINativeProviderRaw>
       <StatusBar style="light" />
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -10,6 +10,7 @@ import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useIdentity } from '@/api/identity';
 import { Frosted } from '@/device/Frosted';
+import { useUnreadCount } from '@/messages/use-unread-count';
 import { Badge } from '@/ui/Chip';
 import { Face } from '@/ui/Face';
 import { useTabBarOffset } from '@/ui/frame';
@@ -28,7 +29,7 @@ const icons = {
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { role } = useIdentity();
-  const unread = 0;
+  const unread = useUnreadCount();
   const bottom = useTabBarOffset();
   const [rowWidth, setRowWidth] = useState(0);
 

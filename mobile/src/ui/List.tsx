@@ -1,4 +1,3 @@
-import { Switch } from 'heroui-native/switch';
 import type { Icon } from 'phosphor-react-native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
@@ -6,6 +5,7 @@ import { CheckSquareIcon } from 'phosphor-react-native/src/icons/CheckSquare';
 import { SquareIcon } from 'phosphor-react-native/src/icons/Square';
 import { createContext, use, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { cn } from 'tailwind-variants';
 import { Section, type SectionProps } from './Section';
 import { Text } from './Text';
@@ -124,21 +124,29 @@ interface ToggleProps extends RowContent {
   disabled?: boolean;
 }
 
+const slide = { transitionProperty: 'transform', transitionDuration: 150 } as const;
+
+/** The whole row is the switch. The kit's own is too small to tap, and gives browsers invalid ARIA. */
 export function SwitchRow({ value, onChange, disabled, ...content }: ToggleProps): ReactNode {
+  const track = (
+    <View className={cn('h-7 w-12 rounded-full p-0.5', value ? 'bg-accent' : 'bg-field-border')}>
+      <Animated.View style={[slide, { width: 24, transform: [{ translateX: value ? 20 : 0 }] }]}>
+        <View className={cn('size-6 rounded-full', value ? 'bg-accent-foreground' : 'bg-foreground')} />
+      </Animated.View>
+    </View>
+  );
   return (
-    <RowBody
-      {...content}
-      trailing={
-        <Switch
-          aria-label={content.title}
-          hitSlop={12}
-          isSelected={value}
-          isDisabled={disabled}
-          onSelectedChange={onChange}
-          animation={{ backgroundColor: { value: [colors.pressed, colors.accent] } }}
-        />
-      }
-    />
+    <Pressable
+      role="switch"
+      aria-label={content.title}
+      accessibilityHint={content.detail}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      className={cn('active:bg-default', disabled && 'opacity-50')}
+    >
+      <RowBody {...content} trailing={track} />
+    </Pressable>
   );
 }
 
