@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { api } from '@/api/client';
 import { useIdentity } from '@/api/identity';
+import { byOffset } from '@/api/offset-pages';
 import { Button } from '@/ui/Button';
 import { ChoiceChip } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
@@ -49,9 +50,7 @@ function Sessions({ when, clientProfileId }: { when: When; clientProfileId: stri
     '/bookings',
     { params: { query: { when, clientProfileId, limit: 20 } } },
     {
-      pageParamName: 'offset',
-      initialPageParam: 0,
-      getNextPageParam: (page) => page.nextOffset,
+      ...byOffset,
       meta: { topics: ['booking', 'payments', 'forms'] },
     },
   );
