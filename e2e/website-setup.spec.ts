@@ -84,6 +84,9 @@ test('an owner sets up a whole practice on the site alone, and the app shows all
     await next('Set working hours');
     await button(site, 'Use weekdays, 9 to 5').click();
     await expectSaved(site);
+    await button(site, 'Add time off').click();
+    await finishDialog(site, 'Save');
+    await expect(site.getByRole('region', { name: 'Time off' }).getByRole('group')).toHaveCount(1);
     await expectAccessible(site);
     await next('Say how clients pay you');
     await expect(site.getByLabel('Payment instructions')).toBeFocused();

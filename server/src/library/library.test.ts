@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { afterEach, expect, test, vi } from 'vitest';
 import { silentM4a, silentMp3, silentWav } from '../../testing/audio';
 import { type Caller, uploadForm } from '../../testing/caller';
@@ -49,6 +52,20 @@ test('a refused upload says why and leaves nothing behind', async () => {
 
   expect(await titles(owner)).toEqual([]);
   expect(filesOnDisk()).toBe(before);
+});
+
+test('a file over 1 GB is refused before it is sent', async () => {
+  const { token } = await createPractice(server);
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'content-type': 'multipart/form-data; boundary=x',
+    'content-length': 1.1e9,
+  };
+  const sending = request(`${server.url}/recordings`, { method: 'POST', headers });
+  sending.flushHeaders();
+  const [response] = await once(sending, 'response');
+  expect(await json(response)).toMatchObject({ message: expect.stringContaining('over the limit of 1 GB') });
+  sending.destroy();
 });
 
 test('a personal recording is stored once, and only its practitioner finds it', async () => {

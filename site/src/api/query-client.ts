@@ -1,3 +1,4 @@
+import { notifications } from '@mantine/notifications';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { announce } from '../ui/dialogs';
 import { useSignIn } from './signin-store';
@@ -9,6 +10,7 @@ export const queryClient: QueryClient = new QueryClient({
   // Offline, a request should fail and say so, not wait in silence.
   defaultOptions: { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } },
   mutationCache: new MutationCache({
+    onMutate: () => notifications.clean(),
     // A page shows a few small lists, so every write refreshes whatever is on screen.
     onSuccess: () => queryClient.invalidateQueries(),
     onError: (error, _variables, _result, mutation) => {

@@ -1,12 +1,14 @@
 import type { FormTemplate } from '@hypno/contract/forms/templates';
-import { Checkbox, Text } from '@mantine/core';
+import { Alert, Checkbox, Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactElement } from 'react';
 import { api } from '../api/client';
 import { DialogForm } from '../ui/DialogForm';
 import { announce, closeDialog } from '../ui/dialogs';
+import { countLookalikes } from './field-list';
 
 export function PublishForm({ template }: { template: FormTemplate }): ReactElement {
+  const lookalikes = countLookalikes(template.fields);
   const form = useForm({ initialValues: { signAgain: false } });
   const publish = api.useMutation('post', '/form-templates/{id}/publish', {
     onSuccess: ({ publishedVersion }) => {
@@ -34,6 +36,12 @@ export function PublishForm({ template }: { template: FormTemplate }): ReactElem
             {...form.getInputProps('signAgain', { type: 'checkbox' })}
           />
         </>
+      )}
+      {lookalikes > 0 && (
+        <Alert color="caution">
+          {lookalikes} fields have the same label as another on their page. Clients may not know which is
+          which unless you relabel them.
+        </Alert>
       )}
     </DialogForm>
   );

@@ -1,6 +1,6 @@
 import type { FormField } from '@hypno/contract/forms/templates';
 import { expect, test } from 'vitest';
-import { linesOf, moveField, placeField, replaceField, withType } from './field-list';
+import { countLookalikes, linesOf, moveField, placeField, replaceField, withType } from './field-list';
 
 const field = (key: string, page: number): FormField => ({
   key,
@@ -38,6 +38,12 @@ test('a change of type keeps the flag and drops the choices', () => {
     flagged: true,
   };
   expect(withType(choice, 'text')).toEqual({ ...field('a', 1), flagged: true });
+});
+
+test('fields look alike when they share a label and a page', () => {
+  expect(
+    countLookalikes([...fields, { ...field('x', 1), label: 'a' }, { ...field('y', 3), label: 'b' }]),
+  ).toBe(2);
 });
 
 test('choices pasted with blank lines and Windows line ends', () => {

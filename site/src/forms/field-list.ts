@@ -33,6 +33,12 @@ export function withType(field: FormField, type: FormField['type']): FormField {
   return type === 'choice' ? { ...common, type, options } : { ...common, type };
 }
 
+/** How many fields a client could not tell from another on the same page. */
+export function countLookalikes(fields: FormField[]): number {
+  const names = fields.map(({ page, label }) => `${page} ${label}`);
+  return names.filter((name) => names.indexOf(name) !== names.lastIndexOf(name)).length;
+}
+
 export function linesOf(text: string): string[] {
   return text
     .split('\n')

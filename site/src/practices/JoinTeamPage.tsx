@@ -5,7 +5,7 @@ import { schemaResolver, useForm } from '@mantine/form';
 import type { ReactElement } from 'react';
 import { useParams } from 'react-router';
 import { api } from '../api/client';
-import { useAccount } from '../signin/use-account';
+import { useAccountActions } from '../signin/use-account-actions';
 import { Doorway } from '../ui/Doorway';
 import { Loaded } from '../ui/Loaded';
 import { Problem } from '../ui/Problem';
@@ -13,7 +13,7 @@ import { Problem } from '../ui/Problem';
 /** An admin's invitation opens here, since admins have no use for the app. */
 export function JoinTeamPage({ identity }: { identity: Identity }): ReactElement {
   const params = { path: { code: useParams().code ?? '' } };
-  const account = useAccount();
+  const account = useAccountActions();
   const invitation = api.useQuery('get', '/invitations/{code}', { params });
   const accept = api.useMutation('post', '/invitations/{code}/accept', { onSuccess: account.enter });
   const form = useForm({

@@ -4,7 +4,7 @@ import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { schemaResolver, useForm } from '@mantine/form';
 import type { ReactElement, ReactNode } from 'react';
 import { api } from '../api/client';
-import { useAccount } from '../signin/use-account';
+import { useAccountActions } from '../signin/use-account-actions';
 import { Doorway } from '../ui/Doorway';
 import { Problem } from '../ui/Problem';
 import { CurrencyField, TermsFields, TimeZoneField } from './PracticeFields';
@@ -17,7 +17,7 @@ export function NewPracticePage({
   identity: Identity;
   wayOut: ReactNode;
 }): ReactElement {
-  const create = api.useMutation('post', '/practices', { onSuccess: useAccount().enter });
+  const create = api.useMutation('post', '/practices', { onSuccess: useAccountActions().enter });
   const form = useForm({
     initialValues: {
       name: '',

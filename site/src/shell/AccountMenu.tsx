@@ -3,12 +3,12 @@ import { CaretUpDownIcon } from '@phosphor-icons/react/dist/csr/CaretUpDown';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useStaff } from '../api/use-staff';
-import { useAccount, workplacesOf } from '../signin/use-account';
+import { useAccountActions, workplacesOf } from '../signin/use-account-actions';
 
 export function AccountMenu(): ReactElement {
   const staff = useStaff();
   const { practice, user } = staff;
-  const account = useAccount();
+  const account = useAccountActions();
   return (
     <Menu width="target" position="bottom">
       <Menu.Target>

@@ -3,11 +3,11 @@ import { Button, Stack } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { NewPracticePage } from '../practices/NewPracticePage';
 import { Doorway } from '../ui/Doorway';
-import { useAccount, workplacesOf } from './use-account';
+import { useAccountActions, workplacesOf } from './use-account-actions';
 
 /** For someone who is signed in, but not as staff of a practice. */
 export function OutsidePage({ identity }: { identity: Identity }): ReactElement {
-  const account = useAccount();
+  const account = useAccountActions();
   const workplaces = workplacesOf(identity);
   const signOut = (
     <Button variant="subtle" color="quiet" onClick={account.signOut}>

@@ -40,7 +40,9 @@ export function confirmFirst({ title, text, action, run, danger, wayOut = 'Cance
   });
 }
 
+/** One at a time. A problem stays until it is dismissed or something else is tried. */
 export function announce(message: string, tone: 'good' | 'danger' = 'good'): void {
+  notifications.clean();
   notifications.show({
     message,
     color: tone,

@@ -4,14 +4,14 @@ import { api } from '../api/client';
 import { ANNOUNCE_ERROR } from '../api/query-client';
 import { setToken } from '../api/signin-store';
 
-interface Account {
+interface AccountActions {
   /** Takes the token for another practice, and opens its first page. */
   enter: (reply: { token: string }) => void;
   switchTo: (practiceId: string) => void;
   signOut: () => void;
 }
 
-export function useAccount(): Account {
+export function useAccountActions(): AccountActions {
   const navigate = useNavigate();
   function enter({ token }: { token: string }): void {
     void navigate('/');
