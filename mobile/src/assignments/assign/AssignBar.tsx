@@ -12,7 +12,7 @@ import { toast } from '@/ui/toast';
 import { live } from '../queries';
 import { describeSchedule } from '../wording';
 import { NoteField } from './NoteField';
-import { ANY_TIME, presetsFrom } from './presets';
+import { ANY_TIME, presetsFrom, type Preset } from './presets';
 import { editorProblem, ScheduleEditor } from './ScheduleEditor';
 
 interface AssignBarProps {
@@ -31,7 +31,9 @@ export function AssignBar({ clientProfileId, today, chosen, note, onNoteChange }
   const assign = api.useMutation('post', '/assignments', {
     ...live,
     onSuccess({ assignments }) {
-      toast(assignments.length === 1 ? 'Assigned' : `${assignments.length} items assigned`, { tone: 'success' });
+      toast(assignments.length === 1 ? 'Assigned' : `${assignments.length} items assigned`, {
+        tone: 'success',
+      });
       goBack(`/client/${clientProfileId}`);
     },
   });
@@ -43,30 +45,53 @@ export function AssignBar({ clientProfileId, today, chosen, note, onNoteChange }
     );
   }
 
-  const presets = presetsFrom(today, chosen.every(({ ending }) => ending === 'asleep'));
+  const presets = presetsFrom(
+    today,
+    chosen.every(({ ending }) => ending === 'asleep'),
+  );
   const preset = presets.find((each) => JSON.stringify(each.schedule) === JSON.stringify(schedule));
   const problem = editorProblem(schedule, today);
   const close = (): void => setSheet(undefined);
   const submit = (): void => {
     if (problem) return setSheet('schedule');
-    assign.mutate({ body: { clientProfileId, contentItemIds: chosen.map(({ id }) => id), note, ...schedule } });
+    assign.mutate({
+      body: { clientProfileId, contentItemIds: chosen.map(({ id }) => id), note, ...schedule },
+    });
   };
 
+  const chipFor = (each: Preset): ReactNode => (
+    <ChoiceChip
+      key={each.label}
+      label={each.label}
+      selected={each === preset}
+      className="grow"
+      onPress={() => setSchedule(each.schedule)}
+    />
+  );
+
   return (
-    <View className="gap-3">
-      <View role="radiogroup" aria-label="When" className="flex-row flex-wrap gap-2">
-        {presets.map((each) => (
-          <ChoiceChip key={each.label} label={each.label} selected={each === preset} className="grow" onPress={() => setSchedule(each.schedule)} />
-        ))}
-        <ChoiceChip
-          label={preset || problem ? 'Other…' : describeSchedule(schedule, today)}
-          selected={!preset}
-          className="grow"
-          onPress={() => setSheet('schedule')}
-        />
+    <View className="-mx-4 -mt-3 gap-3 border-t border-border px-4 pt-3">
+      <View role="radiogroup" aria-label="When" className="gap-2">
+        <View className="flex-row flex-wrap gap-2">
+          {presets.filter((each) => !each.schedule.repeat).map(chipFor)}
+          <ChoiceChip
+            label={preset || problem ? 'Other…' : describeSchedule(schedule, today)}
+            selected={!preset}
+            className="grow"
+            onPress={() => setSheet('schedule')}
+          />
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          {presets.filter((each) => each.schedule.repeat).map(chipFor)}
+        </View>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Button variant="secondary" icon={NotePencilIcon} label={note.trim() ? 'Edit note' : 'Add note'} onPress={() => setSheet('note')} />
+        <Button
+          variant="secondary"
+          icon={NotePencilIcon}
+          label={note.trim() ? 'Edit note' : 'Add note'}
+          onPress={() => setSheet('note')}
+        />
         <Button
           className="grow"
           label={chosen.length === 1 ? 'Assign 1 item' : `Assign ${chosen.length} items`}

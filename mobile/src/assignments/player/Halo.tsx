@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, {
   Easing,
@@ -39,8 +39,29 @@ const STARS = [
   [3, 64, 30],
 ] as const;
 
-/** A dim glow that breathes while the recording plays. */
-export function Halo({ item, breathing, size }: { item: Marked; breathing: boolean; size: number }): ReactNode {
+const LARGEST = 320;
+
+interface HaloProps {
+  item: Marked;
+  breathing: boolean;
+}
+
+/** A dim glow that breathes while the recording plays. It takes only the room that the words leave. */
+export function Halo(props: HaloProps): ReactNode {
+  const [size, setSize] = useState(0);
+  return (
+    <View
+      aria-hidden
+      className="w-full grow items-center justify-center"
+      style={{ maxHeight: LARGEST }}
+      onLayout={({ nativeEvent: { layout } }) => setSize(Math.floor(Math.min(layout.width, layout.height)))}
+    >
+      {size >= LARGEST / 4 && <Glow {...props} size={size} />}
+    </View>
+  );
+}
+
+function Glow({ item, breathing, size }: HaloProps & { size: number }): ReactNode {
   const { Glyph, tone } = lookOf(item);
   const glowId = `glow${useId().replace(/\W/g, '')}`;
   const moving = !useReducedMotion() && breathing;
@@ -59,12 +80,19 @@ export function Halo({ item, breathing, size }: { item: Marked; breathing: boole
   }));
 
   return (
-    <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
+    <View className="absolute items-center justify-center" style={{ width: size, height: size }}>
       {item.endsAsleep && (
         <View className="absolute">
           <Svg width={size} height={size} viewBox="0 0 100 100">
             {STARS.map(([x, y, brightness]) => (
-              <Circle key={x} cx={x} cy={y} r={0.2 + brightness / 200} fill={colors[tone]} fillOpacity={brightness / 100} />
+              <Circle
+                key={x}
+                cx={x}
+                cy={y}
+                r={0.2 + brightness / 200}
+                fill={colors[tone]}
+                fillOpacity={brightness / 100}
+              />
             ))}
           </Svg>
         </View>
@@ -80,7 +108,15 @@ export function Halo({ item, breathing, size }: { item: Marked; breathing: boole
           </Defs>
           <Circle cx={50} cy={50} r={50} fill={`url(#${glowId})`} />
           {RINGS.map((ring) => (
-            <Circle key={ring.r} cx={50} cy={50} fill={colors[tone]} stroke={colors[tone]} strokeWidth={0.3} {...ring} />
+            <Circle
+              key={ring.r}
+              cx={50}
+              cy={50}
+              fill={colors[tone]}
+              stroke={colors[tone]}
+              strokeWidth={0.3}
+              {...ring}
+            />
           ))}
         </Svg>
       </Animated.View>

@@ -4,7 +4,7 @@ import { MINUTE } from '@hypno/contract/time';
 import { Redirect, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useNow } from '@/api/clock';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
@@ -30,7 +30,11 @@ export function PlayerScreen(): ReactNode {
   return (
     <OwnAssignment id={id}>
       {(assignment) =>
-        assignment.kind === 'recording' ? <Player key={id} assignment={assignment} /> : <Redirect href={`/activity/${id}`} />
+        assignment.kind === 'recording' ? (
+          <Player key={id} assignment={assignment} />
+        ) : (
+          <Redirect href={`/activity/${id}`} />
+        )
       }
     </OwnAssignment>
   );
@@ -59,7 +63,6 @@ function Player({ assignment }: { assignment: Assignment }): ReactNode {
   const downloadFailed = useDownloads((downloads) => downloads[mediaKey]?.state === 'failed');
   const [ratingBefore, setRatingBefore] = useState<number | null>(null);
   const today = useListeningDay();
-  const { height } = useWindowDimensions();
 
   useFocusEffect(
     useCallback(() => {
@@ -77,12 +80,7 @@ function Player({ assignment }: { assignment: Assignment }): ReactNode {
   const controls = (
     <View className="gap-3">
       <Position assignment={assignment} />
-      <Transport
-        assignment={assignment}
-        sounding={sounding}
-        inviting={inviting}
-        onPlay={onPlay}
-      />
+      <Transport assignment={assignment} sounding={sounding} inviting={inviting} onPlay={onPlay} />
       <View className="flex-row items-center justify-center gap-1.5 py-2">
         <WarningIcon size={14} color={colors.muted} />
         <Text variant="small" maxFontSizeMultiplier={1.4} className="shrink">
@@ -95,8 +93,13 @@ function Player({ assignment }: { assignment: Assignment }): ReactNode {
   return (
     <Screen action={<DownloadButton assignment={assignment} />} footer={controls}>
       <View className="grow items-center justify-center gap-2">
-        <Halo item={assignment} breathing={state === 'playing'} size={Math.min(320, height * (asksAfter ? 0.16 : 0.33))} />
-        <Text variant="title" tone={sounding ? 'muted' : 'foreground'} numberOfLines={3} className="text-center font-medium">
+        <Halo item={assignment} breathing={state === 'playing'} />
+        <Text
+          variant="title"
+          tone={sounding ? 'muted' : 'foreground'}
+          numberOfLines={3}
+          className="text-center font-medium"
+        >
           {assignment.title}
         </Text>
         <Text variant="detail" aria-live="polite" className="text-center">
