@@ -32,7 +32,11 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     googleServicesFile: firebaseFiles?.ios,
     associatedDomains: secure ? [`applinks:${server.host}`] : undefined,
-    infoPlist: { CADisableMinimumFrameDurationOnPhone: true },
+    infoPlist: {
+      CADisableMinimumFrameDurationOnPhone: true,
+      NSLocalNetworkUsageDescription:
+        'A video session connects directly when you are both on the same network.',
+    },
   },
   android: {
     package: APP_ID,

@@ -1,4 +1,5 @@
-module.exports = (babel) => {
-  babel.cache(true);
-  return { presets: ['babel-preset-expo'] };
-};
+module.exports = (babel) => ({
+  presets: ['babel-preset-expo'],
+  // Metro handles import() itself. Jest would hand it to Node, which cannot read the source.
+  plugins: babel.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [],
+});

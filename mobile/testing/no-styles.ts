@@ -1,0 +1,2 @@
+// Metro compiles the styles, and Jest does without them.
+export {};
