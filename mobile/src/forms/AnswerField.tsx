@@ -4,9 +4,10 @@ import type { FormField } from '@hypno/contract/forms/templates';
 import { LONG_TEXT_CHARACTERS } from '@hypno/contract/limits';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ChoiceChip } from '@/ui/Chip';
 import { DateField } from '@/ui/DateField';
 import { Field, FieldFrame, type FieldLabels } from '@/ui/Field';
-import { CheckRow, ChoiceRow, ListGroup } from '@/ui/List';
+import { CheckRow, ListGroup } from '@/ui/List';
 import { SignatureField } from './SignatureField';
 
 interface AnswerFieldProps {
@@ -28,31 +29,17 @@ function Options({
 }: FieldLabels & Pick<AnswerFieldProps, 'field' | 'answer' | 'onChange'>): ReactNode {
   // A draft can outlive a choice that the practice has since removed.
   const chosen = (field.options ?? []).filter((option) => [answer].flat().includes(option));
+  const toggle = (option: string): void => {
+    const others = chosen.filter((other) => other !== option);
+    if (field.multiple) onChange(chosen.includes(option) ? others : [...others, option]);
+    else onChange(chosen.includes(option) && !field.required ? '' : option);
+  };
   return (
     <FieldFrame {...labels} hint={field.multiple ? 'Choose all that apply.' : undefined}>
-      <View role={field.multiple ? 'group' : 'radiogroup'} aria-label={labels.label}>
-        <ListGroup>
-          {field.options?.map((option) => {
-            const selected = chosen.includes(option);
-            return field.multiple ? (
-              <CheckRow
-                key={option}
-                title={option}
-                value={selected}
-                onChange={() =>
-                  onChange(selected ? chosen.filter((other) => other !== option) : [...chosen, option])
-                }
-              />
-            ) : (
-              <ChoiceRow
-                key={option}
-                title={option}
-                selected={selected}
-                onPress={() => onChange(selected && !field.required ? '' : option)}
-              />
-            );
-          })}
-        </ListGroup>
+      <View role={field.multiple ? 'group' : 'radiogroup'} aria-label={labels.label} className="flex-row flex-wrap gap-2">
+        {field.options?.map((option) => (
+          <ChoiceChip key={option} label={option} multiple={field.multiple} selected={chosen.includes(option)} onPress={() => toggle(option)} className="min-w-20 rounded-3xl py-2" />
+        ))}
       </View>
     </FieldFrame>
   );

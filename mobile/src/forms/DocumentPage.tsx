@@ -4,11 +4,10 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { client, dataOf } from '@/api/client';
 import { useOnline } from '@/api/connection';
+import { fetchMediaLink } from '@/assignments/media-link';
 import { findDownload, removeDownload, saveDownload } from '@/device/downloads';
 import { PdfView } from '@/device/PdfView';
-import { serverUrl } from '@/device/server-url';
 import { Button, IconButton } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Loading } from '@/ui/QueryState';
@@ -20,10 +19,7 @@ const PAGE_SHAPE = 0.75;
 
 /** A PDF never changes under its key, so one download serves every later visit, offline too. */
 async function pdfOnDevice(key: string): Promise<string | null> {
-  if (!(await findDownload(key))) {
-    const { path } = await dataOf(client.GET('/media/{key}', { params: { path: { key } } }));
-    await saveDownload(key, serverUrl + path);
-  }
+  if (!(await findDownload(key))) await saveDownload(key, (await fetchMediaLink(key)).uri);
   return findDownload(key);
 }
 

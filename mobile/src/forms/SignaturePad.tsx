@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { cn } from 'tailwind-variants';
 import { Text } from '@/ui/Text';
 import { SignatureInk } from './SignatureInk';
-import { toGrid, type GridPoint } from './strokes';
+import { createPen, type GridPoint } from './strokes';
 
 interface SignaturePadProps {
   label: string;
@@ -22,28 +22,13 @@ export function SignaturePad({ label, strokes, invalid, onStroke }: SignaturePad
   });
 
   // It takes the touch from its first point, so that the form does not scroll under the pen.
-  const pen = useMemo(() => {
-    let stroke: GridPoint[] = [];
-    const extend = (touch: GridPoint): void => {
-      stroke = [...stroke, toGrid(touch, width)];
-      setWet(stroke);
-    };
-    const lift = (): void => {
-      if (stroke.length > 0) finish.current(stroke);
-      stroke = [];
-      setWet(stroke);
-    };
-    return Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .maxPointers(1)
-      .onBegin(extend)
-      .onUpdate(extend)
-      .onFinalize(lift);
+  const gesture = useMemo(() => {
+    const pen = createPen(width, setWet, (stroke) => finish.current(stroke));
+    return Gesture.Pan().runOnJS(true).minDistance(0).maxPointers(1).onBegin(pen.move).onUpdate(pen.move).onFinalize(pen.lift);
   }, [width]);
 
   return (
-    <GestureDetector gesture={pen}>
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         role="img"

@@ -18,3 +18,23 @@ export function strokesToPath(strokes: GridPoint[][]): string {
     .flatMap((stroke) => stroke.map(({ x, y }, index) => (index ? `L${x} ${y}` : `M${x} ${y}l0 0`)))
     .join('');
 }
+
+/** Gathers touches into strokes. Written inside a gesture, it would become a worklet and lose its state. */
+export function createPen(
+  padWidth: number,
+  onProgress: (stroke: GridPoint[]) => void,
+  onStroke: (stroke: GridPoint[]) => void,
+): { move: (touch: GridPoint) => void; lift: () => void } {
+  let stroke: GridPoint[] = [];
+  return {
+    move(touch) {
+      stroke = [...stroke, toGrid(touch, padWidth)];
+      onProgress(stroke);
+    },
+    lift() {
+      if (stroke.length > 0) onStroke(stroke);
+      stroke = [];
+      onProgress(stroke);
+    },
+  };
+}
