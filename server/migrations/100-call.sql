@@ -55,6 +55,18 @@ create table check_ins (
 create index on check_ins (client_profile_id, confirmed_at);
 call protect_clinical_table('check_ins');
 
+-- A session that is moved starts afresh: nobody has come to it or been late for it.
+create function clear_call_room() returns trigger language plpgsql security definer set search_path = public as $$
+begin
+  update call_rooms set first_waited_at = null, waiting_since = null, filling_forms_until = null,
+    late_minutes = 0, waiting_mail_sent = false, admitted_at = null
+  where booking_id = new.id;
+  delete from call_seats where booking_id = new.id and socket_id is null;
+  return new;
+end $$;
+create trigger moved after update of start on bookings for each row
+  when (old.start <> new.start) execute function clear_call_room();
+
 -- Whether a booking's practitioner is in its room or in another session, and nothing about whose.
 create function practitioner_whereabouts(booking uuid) returns table (here boolean, busy boolean, overrunning boolean)
 language sql stable security definer set search_path = public as $$

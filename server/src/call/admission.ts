@@ -39,8 +39,8 @@ export const admit = command('in_progress', async (scope, io, { bookingId, admit
     }>`select busy from practitioner_whereabouts(${bookingId})`.execute(scope.db);
     if (rows[0]?.busy) throw conflict('in_another_call', 'Leave the session that you are in first.');
   }
-  const booking = await changeStatus(scope, bookingId, 'admit', { by });
-  return publishRoom(scope, io, booking, { admittedAt: admittedAt ?? scope.now, lateMinutes: 0 });
+  const admitting = changeStatus(scope, bookingId, 'admit', { by });
+  return publishRoom(scope, io, admitting, { admittedAt: admittedAt ?? scope.now, lateMinutes: 0 });
 });
 
 export const sendBack = command('in_waiting', async (scope, io, { bookingId, seats }) => {

@@ -149,3 +149,13 @@ test('a missing form keeps the client out, and she sees that they are filling it
   server.clock.advance(21 * MINUTE);
   expect(await arrivals()).toEqual([]);
 });
+
+test('a session that is moved forgets that anyone came or was late', async () => {
+  const { practitioner, client, booking, id } = await session();
+  await (await seated(client, id)).send('room:leave');
+  await practitioner.put(`/bookings/${id}/running-late`, { minutes: 10 });
+  const moved = { start: booking.end, end: shift(booking.end, 60 * MINUTE) };
+  await server.db.updateTable('bookings').set(moved).where('id', '=', id).execute();
+  const room = await server.db.selectFrom('callRooms').selectAll().where('bookingId', '=', id).execute();
+  expect(room).toMatchObject([{ firstWaitedAt: null, lateMinutes: 0 }]);
+});

@@ -94,24 +94,30 @@ export async function changeRoom(
   work.announce('call', [practitionerId, ...concerned.map(({ managedByUserId }) => managedByUserId)]);
 }
 
-/** Records a change and sends the room to both seats. A room whose session is over is then emptied. */
+/**
+ * Records a change and sends the room to both seats. A room whose session is over is then emptied. Given a
+ * change of status that is still under way, the room goes out ahead of that change's own announcements.
+ */
 export async function publishRoom(
   work: Work,
   io: SocketServer,
-  booking: RoomBooking,
+  changed: RoomBooking | Promise<RoomBooking>,
   changes?: RoomChanges,
 ): Promise<RoomState> {
-  const over = !isOpen(booking.status);
-  if (over) await work.db.deleteFrom('callSeats').where('bookingId', '=', booking.id).execute();
+  work.afterCommit(() => sendRoom(io, room));
+  const booking = await changed;
+  if (!isOpen(booking.status)) await work.db.deleteFrom('callSeats').where('bookingId', '=', booking.id).execute();
   await changeRoom(work, booking, changes);
   const room = await readRoom(work, booking);
-  const channels = [seatChannel(booking.id, 'client'), seatChannel(booking.id, 'practitioner')];
-  work.afterCommit(() => {
-    io.to(channels).emit(
-      over ? 'call:end' : room.status === 'in_progress' ? 'room:admitted' : 'room:waiting',
-      room,
-    );
-    if (over) io.in(channels).socketsLeave(channels);
-  });
   return room;
+}
+
+function sendRoom(io: SocketServer, room: RoomState): void {
+  const channels = [seatChannel(room.bookingId, 'client'), seatChannel(room.bookingId, 'practitioner')];
+  if (isOpen(room.status)) {
+    io.to(channels).emit(room.status === 'in_progress' ? 'room:admitted' : 'room:waiting', room);
+    return;
+  }
+  io.to(channels).emit('call:end', room);
+  io.in(channels).socketsLeave(channels);
 }

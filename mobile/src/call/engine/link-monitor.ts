@@ -58,7 +58,7 @@ export function monitorLink(link: PeerLink, { ownState, onReport }: MonitorOptio
     const wasFlowing = watch.flowing;
     const expectSound = stats.soundPackets > 0 && theirs.microphone !== 'unavailable';
     watch = observePackets(watch, stats.soundPackets + stats.picturePackets + pulseCount, expectSound, now);
-    if (watch.flowing && !wasFlowing && everFlowed) link.recover();
+    if (watch.flowing !== wasFlowing && everFlowed) link.setStalled(!watch.flowing);
     everFlowed ||= watch.flowing;
     gauge = gaugeQuality(gauge, watch.flowing && wasFlowing ? stats : null, now);
 

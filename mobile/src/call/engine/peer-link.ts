@@ -4,7 +4,8 @@ import { createPeer } from '@/device/capture';
 import { videoAllowance, type LinkQuality } from '../rules/link-quality';
 
 const RESEND_OFFER_MS = 1000;
-const RESTART_GAP_MS = 4000;
+const ANSWER_PATIENCE_MS = 300;
+const RESTART_GAP_MS = 3000;
 
 export interface OwnTracks {
   microphone: MediaStreamTrack | null;
@@ -39,6 +40,8 @@ export class PeerLink {
   private settledRound = 0;
   private earlyCandidates: Candidate[] = [];
   private restartedAt = -Infinity;
+  private describedAt = 0;
+  private stalled = false;
   private closed = false;
 
   constructor(private readonly options: PeerLinkOptions) {
@@ -91,23 +94,25 @@ export class PeerLink {
   /** A signal may be lost with its socket. The copy carries every candidate found since. */
   resendOffer(): void {
     this.queue(async () => {
-      if (this.options.offers && this.round > this.settledRound) this.sendDescription('offer');
+      const unanswered = this.options.offers && this.round > this.settledRound;
+      if (unanswered && performance.now() - this.describedAt > ANSWER_PATIENCE_MS) this.sendDescription('offer');
     });
   }
 
   limitPicture(quality: LinkQuality): void {
     if (quality === this.quality) return;
     this.quality = quality;
-    this.queue(() => this.encodePicture(videoAllowance[quality]));
+    this.queue(() => this.encodePicture());
   }
 
-  /** After a cut the other side cannot decode until a keyframe, and is slow to ask for one. */
-  recover(): void {
-    this.restartedAt = -Infinity;
-    this.queue(async () => {
-      await this.encodePicture({ active: false });
-      await this.encodePicture(videoAllowance[this.quality]);
-    });
+  /**
+   * The picture stops for a stall, or its backlog would hold everything up afterwards. Starting it again
+   * also makes a keyframe, without which the other side cannot decode and for which it is slow to ask.
+   */
+  setStalled(stalled: boolean): void {
+    this.stalled = stalled;
+    if (!stalled) this.restartedAt = -Infinity;
+    this.queue(() => this.encodePicture());
   }
 
   close(): void {
@@ -137,11 +142,11 @@ export class PeerLink {
     }
   }
 
-  private async encodePicture(encoding: RTCRtpEncodingParameters): Promise<void> {
+  private async encodePicture(): Promise<void> {
     const sender = this.line('video')?.sender;
     const parameters = sender?.getParameters();
     if (!sender || !parameters?.encodings[0]) return;
-    Object.assign(parameters.encodings[0], encoding);
+    Object.assign(parameters.encodings[0], videoAllowance[this.quality], this.stalled && { active: false });
     await sender.setParameters(parameters);
   }
 
@@ -152,6 +157,7 @@ export class PeerLink {
   }
 
   private sendDescription(kind: Description['kind']): void {
+    this.describedAt = performance.now();
     const sdp = this.peer.localDescription?.sdp;
     if (sdp) this.options.send({ kind, link: this.options.name, round: this.round, sdp });
   }

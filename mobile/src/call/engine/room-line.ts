@@ -24,6 +24,7 @@ export class RoomLine {
   private seated = false;
   private closed = false;
   private early: (() => void)[] = [];
+  /** The quickest answer on this socket, since a busy device makes any one answer look slow. */
   private roundTripMs = 0;
   private lastCommand: Promise<unknown> | undefined;
   private retry: ReturnType<typeof setTimeout> | undefined;
@@ -51,7 +52,11 @@ export class RoomLine {
 
   /** Dropped while offline: a signal replayed later would be stale. */
   signal(signal: Signal): void {
-    if (this.seated) this.socket.emit('call:signal', signal, () => undefined);
+    if (!this.seated) return;
+    const sentAt = performance.now();
+    this.socket.emit('call:signal', signal, () => {
+      this.roundTripMs = Math.min(this.roundTripMs, performance.now() - sentAt);
+    });
   }
 
   /** Signals, and replaces the socket if the server does not answer promptly. A dead one looks alive for seconds. */
