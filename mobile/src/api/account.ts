@@ -1,19 +1,19 @@
 import { Mutex } from 'async-mutex';
+import { tokenName } from '@/device/secret-names';
 import { currentPerson, secrets } from '@/device/secrets';
 import { openStorage } from '@/device/storage';
 import { toast } from '@/ui/toast';
 import { client, clientWith, dataOf, useRejectedToken } from './client';
-import { currentToken, updateAccount, useAccount, type Account } from './identity';
+import { currentToken, updateAccount, useSignIn, type Account } from './identity';
 import { writeQueue } from './pending-writes';
 import { readSavedStates, runSignOutCleanups } from './person-store';
 import { tokenFor, usePracticeTokens } from './practice-tokens';
 import { queryClient } from './query-client';
-import { eraseCaches, keepCacheIn } from './saved-cache';
+import { eraseCaches, readCache } from './saved-cache';
 
 type SavedAccount = Pick<Account, 'token' | 'identity' | 'chosenProfileId'>;
 type Person = Pick<Account, 'storage' | 'savedStates'>;
 
-const tokenName = (userId: string): string => `token.${userId}`;
 const changes = new Mutex();
 let stopSavingCache: (() => void) | undefined;
 
@@ -30,9 +30,11 @@ function closeCache(): void {
 
 async function enter(saved: SavedAccount, { storage, savedStates }: Person): Promise<void> {
   const { token, identity, chosenProfileId } = saved;
+  const openCache = identity.practice && (await readCache(storage, identity.practice.id));
+  // The cache and the token change in one step, so that no answer from one practice lands in another's.
   closeCache();
-  if (identity.practice) stopSavingCache = await keepCacheIn(storage, identity.practice.id);
-  useAccount.setState({ account: { ...saved, storage, savedStates } });
+  stopSavingCache = openCache?.();
+  useSignIn.setState({ account: { ...saved, storage, savedStates } });
   usePracticeTokens.setState({ [identity.practice?.id ?? 'none']: token });
   await Promise.all([
     storage.set('account', { token, identity, chosenProfileId }),
@@ -45,7 +47,7 @@ async function enter(saved: SavedAccount, { storage, savedStates }: Person): Pro
 export function signIn(token: string, chosenProfileId: string | null = null): Promise<void> {
   return changes.runExclusive(async () => {
     const identity = await dataOf(clientWith(token).GET('/me'));
-    const { account } = useAccount.getState();
+    const { account } = useSignIn.getState();
     const person =
       account && account.identity.user.id === identity.user.id ? account : await openPerson(identity.user.id);
     await enter({ token, identity, chosenProfileId }, person);
@@ -74,7 +76,7 @@ export async function refreshIdentity(): Promise<void> {
 }
 
 async function leave({ identity }: Account, { forGood }: { forGood: boolean }): Promise<void> {
-  useAccount.setState({ account: null });
+  useSignIn.setState({ account: null });
   closeCache();
   writeQueue.close();
   await Promise.all([
@@ -90,7 +92,7 @@ async function leave({ identity }: Account, { forGood }: { forGood: boolean }): 
  */
 export function signOut(lastRequest?: () => Promise<unknown>): Promise<void> {
   return changes.runExclusive(async () => {
-    const { account } = useAccount.getState();
+    const { account } = useSignIn.getState();
     if (!account) return;
     await lastRequest?.();
     const tokens = new Set([account.token, ...Object.values(usePracticeTokens.getState())]);
@@ -105,7 +107,7 @@ export function signOut(lastRequest?: () => Promise<unknown>): Promise<void> {
 // A 401 erases what came from the server. Unsent work waits for the same person to sign in again.
 useRejectedToken.subscribe(({ token }) => {
   void changes.runExclusive(async () => {
-    const { account } = useAccount.getState();
+    const { account } = useSignIn.getState();
     if (account?.token !== token) return;
     usePracticeTokens.setState({}, true);
     await leave(account, { forGood: false });

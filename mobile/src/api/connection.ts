@@ -7,30 +7,30 @@ interface Connection {
   slowReads: number;
 }
 
-export const useConnection = create<Connection>(() => ({ reachable: true, slowReads: 0 }));
+export const useReachability = create<Connection>(() => ({ reachable: true, slowReads: 0 }));
 
 const online = ({ reachable, slowReads }: Connection): boolean => reachable && slowReads === 0;
 
 /** False while the server is out of reach or slow: what is on screen then comes from the cache. */
 export function useOnline(): boolean {
-  return useConnection(online);
+  return useReachability(online);
 }
 
 export function isOnline(): boolean {
-  return online(useConnection.getState());
+  return online(useReachability.getState());
 }
 
 export function setReachable(reachable: boolean): void {
-  if (useConnection.getState().reachable !== reachable) useConnection.setState({ reachable });
+  if (useReachability.getState().reachable !== reachable) useReachability.setState({ reachable });
 }
 
 export function countSlowRead(change: 1 | -1): void {
-  useConnection.setState(({ slowReads }) => ({ slowReads: slowReads + change }));
+  useReachability.setState(({ slowReads }) => ({ slowReads: slowReads + change }));
 }
 
 /** Calls back each time the server can be reached again. */
 export function onReachable(listener: () => void): () => void {
-  return useConnection.subscribe((now, before) => {
+  return useReachability.subscribe((now, before) => {
     if (now.reachable && !before.reachable) listener();
   });
 }

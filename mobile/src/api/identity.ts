@@ -15,7 +15,7 @@ export interface Account {
   savedStates: Record<string, object | null>;
 }
 
-export const useAccount = create<{ started: boolean; account: Account | null }>(() => ({
+export const useSignIn = create<{ started: boolean; account: Account | null }>(() => ({
   started: false,
   account: null,
 }));
@@ -41,7 +41,7 @@ export function memberOf(account: Account | null): Member | null {
 }
 
 export function useMember(): Member | null {
-  const account = useAccount((state) => state.account);
+  const account = useSignIn((state) => state.account);
   return useMemo(() => memberOf(account), [account]);
 }
 
@@ -53,25 +53,25 @@ export function useIdentity(): Member {
 }
 
 /** For a client's screens. */
-export function useProfile(): ClientProfile {
+export function useChosenProfile(): ClientProfile {
   const { profile } = useIdentity();
   if (!profile) throw new Error('This screen needs a client profile.');
   return profile;
 }
 
 export function currentIdentity(): Member | null {
-  return memberOf(useAccount.getState().account);
+  return memberOf(useSignIn.getState().account);
 }
 
 export function currentToken(): string | null {
-  return useAccount.getState().account?.token ?? null;
+  return useSignIn.getState().account?.token ?? null;
 }
 
 export function updateAccount(change: Partial<Pick<Account, 'identity' | 'chosenProfileId'>>): void {
-  const { account } = useAccount.getState();
+  const { account } = useSignIn.getState();
   if (!account) return;
   const updated = { ...account, ...change };
-  useAccount.setState({ account: updated });
+  useSignIn.setState({ account: updated });
   const { token, identity, chosenProfileId } = updated;
   void account.storage.set('account', { token, identity, chosenProfileId });
 }

@@ -3,8 +3,8 @@ import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { watchNetwork } from '@/device/network';
 import { client } from './client';
-import { onReachable, setReachable, useConnection } from './connection';
-import { useAccount } from './identity';
+import { onReachable, setReachable, useReachability } from './connection';
+import { useSignIn } from './identity';
 import { writeQueue } from './pending-writes';
 import { refreshMissed, refreshTopics } from './query-client';
 import { socket } from './socket';
@@ -17,7 +17,7 @@ function catchUp(): void {
 }
 
 function socketToken(): string | null {
-  const { account } = useAccount.getState();
+  const { account } = useSignIn.getState();
   return account?.identity.practice ? account.token : null;
 }
 
@@ -31,11 +31,11 @@ function reconnect(): void {
 
 /** Its outcome sets the connection's state. With a token, it also finds out whether that still stands. */
 function probe(): void {
-  (useAccount.getState().account ? client.GET('/me') : client.GET('/health')).catch(() => undefined);
+  (useSignIn.getState().account ? client.GET('/me') : client.GET('/health')).catch(() => undefined);
 }
 
 function check(): void {
-  if (!useConnection.getState().reachable) return probe();
+  if (!useReachability.getState().reachable) return probe();
   // The library does not come back by itself once the server has closed or refused the socket.
   if (!socket.active) reconnect();
   void writeQueue.flush();
@@ -45,7 +45,7 @@ function check(): void {
 export function stayLive(): () => void {
   socket.on('changed', ({ topic }) => void refreshTopics(topic));
   socket.on('connect', () => {
-    if (useConnection.getState().reachable) catchUp();
+    if (useReachability.getState().reachable) catchUp();
     else setReachable(true);
   });
   socket.on('connect_error', probe);
@@ -64,7 +64,7 @@ export function stayLive(): () => void {
       if (!socket.connected) reconnect();
       catchUp();
     }),
-    useAccount.subscribe(({ account }, before) => {
+    useSignIn.subscribe(({ account }, before) => {
       if (account?.token !== before.account?.token) reconnect();
     }),
   ];

@@ -1,6 +1,6 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import type { PersonStorage } from '@/device/storage';
-import { useAccount, type Account } from './identity';
+import { useSignIn, type Account } from './identity';
 
 const FOLDER = 'state/';
 
@@ -18,7 +18,7 @@ export function personStore<State extends object>(
   name: string,
   initial: State,
 ): UseBoundStore<StoreApi<State>> {
-  let owner = useAccount.getState().account;
+  let owner = useSignIn.getState().account;
   const saved = (): State => ({ ...initial, ...owner?.savedStates[name] });
   let loaded = saved();
   const store = create<State>(() => loaded);
@@ -26,7 +26,7 @@ export function personStore<State extends object>(
   store.subscribe((state) => {
     if (state !== loaded) void owner?.storage.set(FOLDER + name, state);
   });
-  useAccount.subscribe(({ account }) => {
+  useSignIn.subscribe(({ account }) => {
     if (account?.storage === owner?.storage) return;
     owner = account;
     loaded = saved();

@@ -1,6 +1,6 @@
 import { client, dataOf, useRejectedToken } from './client';
 import { unreachable } from './errors';
-import { useAccount } from './identity';
+import { useSignIn } from './identity';
 import { personStore } from './person-store';
 
 /** A token is bound to one practice. These are the ones that this device holds, by practice. */
@@ -12,7 +12,7 @@ useRejectedToken.subscribe(({ token }) => {
 });
 
 export async function tokenFor(practiceId: string): Promise<string> {
-  const { account } = useAccount.getState();
+  const { account } = useSignIn.getState();
   if (!account) throw unreachable();
   if (account.identity.practice?.id === practiceId) return account.token;
   const held = usePracticeTokens.getState()[practiceId];

@@ -18,18 +18,15 @@ function isWorthKeeping({ meta, state }: Query): boolean {
   return meta?.persist !== false && state.data !== undefined && !isRefusal(state.error);
 }
 
-/** Fills the query cache from this person's copy for a practice, and keeps that copy up to date until stopped. */
-export async function keepCacheIn(storage: PersonStorage, practiceId: string): Promise<() => void> {
-  const key = FOLDER + practiceId;
-  const saved = await storage.get<Pick<DehydratedState, 'queries'> & { release?: string }>(key);
-  // Another release may expect other shapes.
-  if (saved && saved.release === release) hydrate(queryClient, { queries: saved.queries, mutations: [] });
+/** Fills the query cache with `queries`, and keeps their stored copy up to date until stopped. */
+function openCache(storage: PersonStorage, key: string, queries: DehydratedState['queries']): () => void {
+  hydrate(queryClient, { queries, mutations: [] });
 
   let timer: ReturnType<typeof setTimeout> | undefined;
   const save = (): void => {
     timer = undefined;
-    const { queries } = dehydrate(queryClient, { shouldDehydrateQuery: isWorthKeeping });
-    void storage.set(key, { release, queries: fitToBudget(queries, BUDGET_BYTES) });
+    const current = dehydrate(queryClient, { shouldDehydrateQuery: isWorthKeeping });
+    void storage.set(key, { release, queries: fitToBudget(current.queries, BUDGET_BYTES) });
   };
   const stopWatching = queryClient.getQueryCache().subscribe((event) => {
     const answered = event.type === 'updated' && ['success', 'error'].includes(event.action.type);
@@ -40,6 +37,14 @@ export async function keepCacheIn(storage: PersonStorage, practiceId: string): P
     stopWatching();
     clearTimeout(timer);
   };
+}
+
+/** Reads a person's copy for a practice, and gives the function that puts it to use. */
+export async function readCache(storage: PersonStorage, practiceId: string): Promise<() => () => void> {
+  const key = FOLDER + practiceId;
+  const saved = await storage.get<Pick<DehydratedState, 'queries'> & { release?: string }>(key);
+  // Another release may expect other shapes.
+  return () => openCache(storage, key, saved && saved.release === release ? saved.queries : []);
 }
 
 export async function eraseCaches(storage: PersonStorage): Promise<void> {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useProfile } from '@/api/identity';
+import { useChosenProfile } from '@/api/identity';
 import { ListGroup } from '@/ui/List';
 import { agendaOf, encouragement } from './list/agenda';
 import { AgendaRow } from './list/AgendaRow';
@@ -8,7 +8,7 @@ import { useOwnAssignments } from './queries';
 
 /** For Home: today's assignments, or else the next one. With none at all it draws nothing. */
 export function TodaysAssignments(): ReactNode {
-  const list = useOwnAssignments(useProfile().id).data;
+  const list = useOwnAssignments(useChosenProfile().id).data;
   if (!list) return null;
   const { today, upcoming } = agendaOf(list.assignments, list.today);
   const entries = today.length > 0 ? today : upcoming.slice(0, 1);
@@ -16,7 +16,10 @@ export function TodaysAssignments(): ReactNode {
     <>
       <AfterRating assignments={list.assignments} />
       {entries.length > 0 && (
-        <ListGroup title={today.length > 0 ? 'Today’s assignments' : 'Next assignment'} footnote={encouragement(today)}>
+        <ListGroup
+          title={today.length > 0 ? 'Today’s assignments' : 'Next assignment'}
+          footnote={encouragement(today)}
+        >
           {entries.map((entry) => (
             <AgendaRow key={entry.assignment.id} entry={entry} />
           ))}

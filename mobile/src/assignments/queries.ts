@@ -1,12 +1,17 @@
 import { listeningDay } from '@hypno/contract/assignments/days';
-import type { Assignment, AssignmentList, Progress, ProgressQuery } from '@hypno/contract/assignments/schemas';
+import type {
+  Assignment,
+  AssignmentList,
+  Progress,
+  ProgressQuery,
+} from '@hypno/contract/assignments/schemas';
 import type { ClientSummary } from '@hypno/contract/clients/directory';
 import { MINUTE } from '@hypno/contract/time';
 import type { Topic } from '@hypno/contract/topics';
 import { useMemo } from 'react';
 import { api } from '@/api/client';
 import { useNow } from '@/api/clock';
-import { useProfile } from '@/api/identity';
+import { useChosenProfile } from '@/api/identity';
 import { answerWrites, deviceUtcOffsetMin, useRecentListens } from './device-work';
 import { withLocalProgress } from './local-progress';
 
@@ -68,7 +73,7 @@ export function useOwnAssignments(clientProfileId: string, earlier = 0): Loaded<
 
 /** From the list where it can be, so that anything listed opens offline. */
 export function useOwnAssignment(id: string): Loaded<Assignment> {
-  const list = useAssignmentList(useProfile().id);
+  const list = useAssignmentList(useChosenProfile().id);
   const listed = list.data?.assignments.find((assignment) => assignment.id === id);
   const enabled = !listed && Boolean(list.data ?? list.error);
   const single = api.useQuery('get', '/assignments/{id}', { params: { path: { id } } }, { ...live, enabled });
@@ -79,5 +84,10 @@ export function useOwnAssignment(id: string): Loaded<Assignment> {
 }
 
 export function useClient(id: string): Loaded<ClientSummary> {
-  return api.useQuery('get', '/clients/{id}', { params: { path: { id } } }, { meta: { topics: ['clients'] } });
+  return api.useQuery(
+    'get',
+    '/clients/{id}',
+    { params: { path: { id } } },
+    { meta: { topics: ['clients'] } },
+  );
 }

@@ -4,7 +4,7 @@ import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
 import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 import type { ReactNode } from 'react';
 import { api } from '@/api/client';
-import { useProfile } from '@/api/identity';
+import { useChosenProfile } from '@/api/identity';
 import { GuardianNotice } from '@/guardians/GuardianNotice';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -13,7 +13,7 @@ import { useSuggestion } from './queries';
 
 /** What waits for the client: a hold to pay for, balances that are due, and a suggested session. */
 export function HomePrompts(): ReactNode {
-  const profile = useProfile();
+  const profile = useChosenProfile();
   const labels = useTimeLabels();
   const unpaid = api.useQuery(
     'get',

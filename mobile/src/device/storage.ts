@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 import { plainStorage } from './plain-storage';
+import { storageKeyName } from './secret-names';
 import { secrets } from './secrets';
 
 /** One person's JSON values, encrypted with a key of their own. Operations take effect in the order asked. */
@@ -30,7 +31,7 @@ function unpack(base64: string): AESSealedData {
 }
 
 export async function openStorage(userId: string): Promise<PersonStorage> {
-  const keyName = `key.${userId}`;
+  const keyName = storageKeyName(userId);
   const folder = `${userId}/`;
   const cipherKey = await loadKey(keyName);
   const turns = new Mutex();

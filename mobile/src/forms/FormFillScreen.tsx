@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { isRefusal } from '@/api/errors';
-import { useIdentity, useProfile } from '@/api/identity';
+import { useIdentity, useChosenProfile } from '@/api/identity';
 import { ErrorState, Loading } from '@/ui/QueryState';
 import { Screen } from '@/ui/Screen';
 import { useFormDraft } from './drafts';
@@ -25,7 +25,7 @@ function LoadedForm({ form, clientProfileId }: { form: FormToFill; clientProfile
 
 export function FormFillScreen(): ReactNode {
   const { templateId, bookingId = '' } = useLocalSearchParams<{ templateId: string; bookingId?: string }>();
-  const [chosen] = useState(useProfile());
+  const [chosen] = useState(useChosenProfile());
   // A guardian can reach a child's session while another profile is chosen. The form is for the session's.
   const needsBooking = useIdentity().profiles.length > 1 && bookingId !== '';
   const booking = api.useQuery(

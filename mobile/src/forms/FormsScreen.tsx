@@ -4,7 +4,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import type { ReactNode } from 'react';
 import { api } from '@/api/client';
-import { useProfile } from '@/api/identity';
+import { useChosenProfile } from '@/api/identity';
 import { ListGroup, Row } from '@/ui/List';
 import { QueryState } from '@/ui/QueryState';
 import { Screen } from '@/ui/Screen';
@@ -22,7 +22,7 @@ function OpenFormRow({ templateId, title, requirement, bookingId }: OpenForm): R
 }
 
 export function FormsScreen(): ReactNode {
-  const { id, name, hasGuardian } = useProfile();
+  const { id, name, hasGuardian } = useChosenProfile();
   const query = api.useQuery(
     'get',
     '/clients/{id}/forms',

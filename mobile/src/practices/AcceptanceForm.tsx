@@ -9,7 +9,7 @@ import { signIn } from '@/api/account';
 import { client, dataOf } from '@/api/client';
 import { serverNow } from '@/api/clock';
 import { ApiError, errorMessage } from '@/api/errors';
-import { useAccount } from '@/api/identity';
+import { useSignIn } from '@/api/identity';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
@@ -30,7 +30,7 @@ type Acceptance = z.infer<typeof acceptanceSchema>;
 const FIELDS = ['name', 'dateOfBirth', 'child.name', 'child.dateOfBirth'] as const;
 
 export function AcceptanceForm({ code, invitation }: { code: string; invitation: Preview }): ReactNode {
-  const knownName = useAccount(({ account }) => account?.identity.user.displayName ?? '');
+  const knownName = useSignIn(({ account }) => account?.identity.user.displayName ?? '');
   const [forChild, setForChild] = useState(false);
   // Unregistering drops the child's fields from the request when they are switched off.
   const form = useForm<Acceptance>({ resolver: zodResolver(acceptanceSchema), shouldUnregister: true });

@@ -5,7 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { switchPractice } from '@/api/account';
 import { api } from '@/api/client';
 import { isRefusal, type ApiError } from '@/api/errors';
-import { useAccount } from '@/api/identity';
+import { useSignIn } from '@/api/identity';
 import { askToSignOut } from '@/signin/leave';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -17,7 +17,7 @@ import { AcceptanceForm } from './AcceptanceForm';
 
 export function InvitationScreen(): ReactNode {
   const { code } = useLocalSearchParams<{ code: string }>();
-  const user = useAccount(({ account }) => account?.identity.user);
+  const user = useSignIn(({ account }) => account?.identity.user);
   return user && <Invitation key={user.id} code={code} email={user.email} />;
 }
 

@@ -7,7 +7,7 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { serverNow } from '@/api/clock';
-import { useProfile } from '@/api/identity';
+import { useChosenProfile } from '@/api/identity';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
@@ -51,7 +51,7 @@ function EntryCard({
 }
 
 export function JournalScreen(): ReactNode {
-  const profile = useProfile();
+  const profile = useChosenProfile();
   const { entries, query } = useJournal(profile.id);
   return (
     <Screen

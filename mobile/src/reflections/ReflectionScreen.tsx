@@ -5,7 +5,7 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactNode } from 'react';
 import { serverNow } from '@/api/clock';
 import { useOnline } from '@/api/connection';
-import { useProfile } from '@/api/identity';
+import { useChosenProfile } from '@/api/identity';
 import { newId } from '@/device/ids';
 import { Button, IconButton } from '@/ui/Button';
 import { confirm } from '@/ui/confirm';
@@ -50,7 +50,7 @@ export function ReflectionScreen(): ReactNode {
   const params = useLocalSearchParams<{ id: string }>();
   const isNew = params.id === 'new';
   const [id] = useState(isNew ? newId : params.id);
-  const [profile] = useState(useProfile());
+  const [profile] = useState(useChosenProfile());
   const online = useOnline();
   const { entries, query } = useJournal(profile.id);
   const { entry, body, saving, type, setShared, remove } = useReflectionEditor(entries, id, profile.id);

@@ -4,7 +4,7 @@ import type { DeletionEffects } from '@hypno/contract/settings/schemas';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { errorMessage } from '@/api/errors';
-import { useAccount } from '@/api/identity';
+import { useSignIn } from '@/api/identity';
 import { CodeField } from '@/signin/CodeField';
 import { Button } from '@/ui/Button';
 import { ListGroup, Row } from '@/ui/List';
@@ -18,7 +18,7 @@ import { PendingClosure, useDeletion } from './PendingClosure';
 
 export function DeletionScreen(): ReactNode {
   const deletion = useDeletion();
-  const email = useAccount(({ account }) => account?.identity.user.email ?? '');
+  const email = useSignIn(({ account }) => account?.identity.user.email ?? '');
   const [asking, setAsking] = useState(false);
   const sendCode = api.useMutation('post', '/auth/code', { onSuccess: () => setAsking(true) });
   const mayAsk = deletion.data && !deletion.data.closesAt && !deletion.data.obstacle;

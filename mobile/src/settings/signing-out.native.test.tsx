@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { resume } from '@/api/account';
+import { resume, signIn } from '@/api/account';
 import { unreachable } from '@/api/errors';
-import { useAccount } from '@/api/identity';
+import { useSignIn } from '@/api/identity';
 import { defineWrite } from '@/api/pending-writes';
 import { replaceReminders } from '@/device/notifications';
 import { notificationCentre } from '../../testing/expo-notifications';
@@ -26,14 +26,14 @@ test('what the phone holds is encrypted, readable while locked, and gone after s
   expect(notificationCentre.scheduled.size).toBe(1);
 
   await stuck.enqueue(SECRET);
-  const { email } = useAccount.getState().account!.identity.user;
+  const { email } = useSignIn.getState().account!.identity.user;
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   const onDisk = stored.map(([, value]) => `${value} ${Buffer.from(value!, 'base64')}`).join();
   for (const text of [SECRET, email, token]) expect(onDisk).not.toContain(text);
 
   screen.unmount();
   keychain.locked = true;
-  useAccount.setState({ account: null });
+  useSignIn.setState({ account: null });
   await resume();
   expect(stuck.pending()).toMatchObject([{ payload: SECRET }]);
 
@@ -53,4 +53,13 @@ test('what the phone holds is encrypted, readable while locked, and gone after s
       401,
     );
   });
+});
+
+test('a reinstall finds the last install’s keychain entries, and erases them', async () => {
+  await signIn(samples.tokens.client);
+  expect(keychain.entries.size).toBeGreaterThan(0);
+  useSignIn.setState({ account: null });
+  await AsyncStorage.clear();
+  await resume();
+  expect([useSignIn.getState().account, keychain.entries.size]).toEqual([null, 0]);
 });

@@ -3,20 +3,22 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { reportError } from '@/device/crash-reports';
+import { remedyForMissingCode } from '@/device/missing-code';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { goHome } from '@/ui/navigation';
 
 export function FailureScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   useEffect(() => reportError(error), [error]);
+  const fetchAgain = remedyForMissingCode(error);
   return (
     <View className="flex-1 justify-center bg-background">
       <EmptyState
         icon={WarningCircleIcon}
-        title="This screen stopped working"
+        title={fetchAgain ? 'This screen needs a connection' : 'This screen stopped working'}
         message="What you had saved is safe."
       >
-        <Button label="Try again" onPress={() => void retry()} />
+        <Button label="Try again" onPress={fetchAgain ?? retry} />
         <Button
           label="Go to the start"
           variant="secondary"

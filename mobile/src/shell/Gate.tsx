@@ -1,6 +1,6 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { Fragment, useEffect, type ReactNode } from 'react';
-import { useAccount, useMember } from '@/api/identity';
+import { useSignIn, useMember } from '@/api/identity';
 import { rememberDestination } from '@/signin/destination';
 import { SignInSteps } from '@/signin/SignInSteps';
 
@@ -11,7 +11,7 @@ const openToAccounts = ['invite/[code]', 'settings/data', 'settings/deletion'];
 /** Draws a route only for those who may see it, and afresh for each person and practice. */
 export function Gate({ route, children }: { route: string; children: ReactNode }): ReactNode {
   const member = useMember();
-  const signedIn = useAccount(({ account }) => account !== null);
+  const signedIn = useSignIn(({ account }) => account !== null);
   if (openToAll.includes(route) || (signedIn && openToAccounts.includes(route))) return children;
   // Signing in on the invitation's own address keeps its code, even through a reload.
   if (route === 'invite/[code]') return <SignInSteps invited />;

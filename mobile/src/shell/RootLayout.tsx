@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
 import { useEffect, type ReactNode } from 'react';
 import { Uniwind } from 'uniwind';
-import { useAccount, useMember } from '@/api/identity';
+import { useSignIn, useMember } from '@/api/identity';
 import { stayLive } from '@/api/live';
 import { queryClient } from '@/api/query-client';
 import { GestureRoot } from '@/device/GestureRoot';
@@ -22,10 +22,10 @@ const kitConfig = { devInfo: { stylingPrinciples: false } };
 const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
 
 export function RootLayout(): ReactNode {
-  const started = useAccount((state) => state.started);
+  const started = useSignIn((state) => state.started);
 
   useEffect(() => {
-    if (!useAccount.getState().started) void start().then(SplashScreen.hideAsync);
+    if (!useSignIn.getState().started) void start().then(SplashScreen.hideAsync);
     return stayLive();
   }, []);
 

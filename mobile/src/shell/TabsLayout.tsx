@@ -6,7 +6,7 @@ import { useIdentity } from '@/api/identity';
 import { Switchers } from '@/practices/Switchers';
 import { TabFrame } from '@/ui/frame';
 import { colors } from '@/ui/theme';
-import { TabBar } from './TabBar';
+import { FloatingTabs } from './FloatingTabs';
 import { tabsByRole } from './tabs';
 
 const frame = { switchers: <Switchers /> };
@@ -16,7 +16,7 @@ export function TabsLayout(): ReactNode {
     <TabFrame value={frame}>
       <Tabs
         backBehavior="history"
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={(props) => <FloatingTabs {...props} />}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
         screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
       />

@@ -1,6 +1,6 @@
 import { resume, signIn } from '@/api/account';
 import { errorMessage } from '@/api/errors';
-import { useAccount } from '@/api/identity';
+import { useSignIn } from '@/api/identity';
 import { startCrashReports } from '@/device/crash-reports';
 import { prepareOfflineStart } from '@/device/offline-start';
 import { takeSampleToken } from '@/device/sample-signin';
@@ -17,6 +17,6 @@ export async function start(): Promise<void> {
   } catch (error) {
     toast(errorMessage(error), { tone: 'danger' });
   } finally {
-    useAccount.setState({ started: true });
+    useSignIn.setState({ started: true });
   }
 }

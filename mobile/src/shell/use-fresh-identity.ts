@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { refreshIdentity } from '@/api/account';
-import { useAccount } from '@/api/identity';
+import { useSignIn } from '@/api/identity';
 
 /** Follows changes to the user's practices, roles and children. */
 export function useFreshIdentity(): void {
-  const token = useAccount(({ account }) => account?.token);
+  const token = useSignIn(({ account }) => account?.token);
   useQuery({
     queryKey: ['identity', token],
     queryFn: () => refreshIdentity().then(() => null),

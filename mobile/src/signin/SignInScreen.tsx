@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
-import { useAccount } from '@/api/identity';
+import { useSignIn } from '@/api/identity';
 import { goHome } from '@/ui/navigation';
 import { takeDestination } from './destination';
 import { SignInSteps } from './SignInSteps';
@@ -12,7 +12,7 @@ function moveOn(): void {
 }
 
 export function SignInScreen(): ReactNode {
-  const signedIn = useAccount(({ account }) => account !== null);
+  const signedIn = useSignIn(({ account }) => account !== null);
   useFocusEffect(useCallback(() => (signedIn ? moveOn() : undefined), [signedIn]));
   return signedIn ? null : <SignInSteps />;
 }

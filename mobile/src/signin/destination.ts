@@ -1,9 +1,9 @@
-import { useAccount } from '@/api/identity';
+import { useSignIn } from '@/api/identity';
 
 let destination: string | undefined;
-let hasBeenSignedIn = useAccount.getState().account !== null;
+let hasBeenSignedIn = useSignIn.getState().account !== null;
 
-useAccount.subscribe(({ account }) => {
+useSignIn.subscribe(({ account }) => {
   if (account) hasBeenSignedIn = true;
 });
 

@@ -1,7 +1,7 @@
 import type { AssignmentList } from '@hypno/contract/assignments/schemas';
 import { HeadphonesIcon } from 'phosphor-react-native/src/icons/Headphones';
 import { useState, type ReactNode } from 'react';
-import { useProfile } from '@/api/identity';
+import { useChosenProfile } from '@/api/identity';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListGroup } from '@/ui/List';
@@ -23,7 +23,7 @@ const SECTIONS = [
 ] as const;
 
 export function AssignmentsScreen(): ReactNode {
-  const { id } = useProfile();
+  const { id } = useChosenProfile();
   return <ProfileAssignments key={id} />;
 }
 
@@ -32,7 +32,7 @@ function isEmpty({ assignments, hasEarlier }: AssignmentList): boolean {
 }
 
 function ProfileAssignments(): ReactNode {
-  const profile = useProfile();
+  const profile = useChosenProfile();
   const [earlier, setEarlier] = useState(0);
   const query = useOwnAssignments(profile.id, earlier);
   const agenda = query.data && agendaOf(query.data.assignments, query.data.today);
@@ -63,7 +63,12 @@ function ProfileAssignments(): ReactNode {
                   ),
               )}
               {list.hasEarlier && (
-                <Button small variant="ghost" label="Show earlier" onPress={() => setEarlier(earlier + EARLIER_AT_A_TIME)} />
+                <Button
+                  small
+                  variant="ghost"
+                  label="Show earlier"
+                  onPress={() => setEarlier(earlier + EARLIER_AT_A_TIME)}
+                />
               )}
               <ListGroup title="On this device" footnote={WHAT_IS_SHARED}>
                 <ReminderRows />

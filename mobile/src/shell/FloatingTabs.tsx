@@ -27,7 +27,7 @@ const icons = {
   messages: ChatCircleIcon,
 };
 
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+export function FloatingTabs({ state, navigation }: BottomTabBarProps): ReactNode {
   const { role } = useIdentity();
   const unread = useUnreadCount();
   const bottom = useTabBarOffset();
