@@ -22,7 +22,9 @@ function modulesIn(script) {
 function loadRestFirst(restUrl, dependentUrls) {
   let load;
   Object.defineProperty(globalThis, '__loadBundleAsync', {
-    set: (loader) => (load = loader),
+    set(loader) {
+      load = loader;
+    },
     get: () => (url) => (dependentUrls.includes(url) ? load(restUrl).then(() => load(url)) : load(url)),
   });
 }
