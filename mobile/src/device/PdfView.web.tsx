@@ -4,10 +4,10 @@ import type { PdfViewProps } from './pdf-view-props';
 
 /** The web build copies pdf.js here, so that only people who open a PDF download it. */
 const READER = '/app/pdfjs';
-/** Small print is legible at this width, in CSS pixels. Pages are drawn at twice that, to stay sharp. */
+/** Small print is legible at this width, in CSS pixels.  */
 const READING_WIDTH = 900;
 
-async function drawPage(uri: string, pageNumber: number): Promise<HTMLCanvasElement> {
+async function drawPage(uri: string, pageNumber: number, shownWidth: number): Promise<HTMLCanvasElement> {
   const pdfjs: typeof PdfJs = await import(/* @metro-ignore */ `${READER}/pdf.min.mjs`);
   pdfjs.GlobalWorkerOptions.workerSrc = `${READER}/pdf.worker.min.mjs`;
   const loading = pdfjs.getDocument({
@@ -20,7 +20,9 @@ async function drawPage(uri: string, pageNumber: number): Promise<HTMLCanvasElem
   });
   try {
     const page = await (await loading.promise).getPage(pageNumber);
-    const viewport = page.getViewport({ scale: (2 * READING_WIDTH) / page.getViewport({ scale: 1 }).width });
+    const viewport = page.getViewport({
+      scale: (Math.max(2, devicePixelRatio) * shownWidth) / page.getViewport({ scale: 1 }).width,
+    });
     const canvas = Object.assign(document.createElement('canvas'), {
       width: viewport.width,
       height: viewport.height,
@@ -40,7 +42,7 @@ export function PdfView({ uri, page, enlarged = false, onError }: PdfViewProps):
   useEffect(() => {
     let wanted = true;
     frame.current?.replaceChildren();
-    drawPage(uri, page).then(
+    drawPage(uri, page, (!enlarged && frame.current?.clientWidth) || READING_WIDTH).then(
       (canvas) => {
         canvas.style.cssText = enlarged
           ? `display: block; margin: auto; width: ${READING_WIDTH}px`

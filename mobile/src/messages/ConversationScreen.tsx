@@ -10,6 +10,7 @@ import { Face } from '@/ui/Face';
 import { Notice } from '@/ui/Notice';
 import { QueryState } from '@/ui/QueryState';
 import { Screen } from '@/ui/Screen';
+import { messageQueue } from './message-queue';
 import { MessageInput } from './MessageInput';
 import { MessageList } from './MessageList';
 import { pairCaption, routeId } from './naming';
@@ -38,6 +39,12 @@ export function ConversationScreen(): ReactNode {
   const page: ConversationPage | undefined =
     query.data ?? (query.error && conversation ? { conversation, messages: NONE } : undefined);
 
+  // Read beside the query, so that a message leaves the queue and joins the page in one render.
+  const unsent = messageQueue
+    .usePending()
+    .filter(({ payload }) => payload.conversationId === conversation?.id)
+    .map(({ payload, refusal }) => ({ ...payload, refusal }));
+
   return (
     <Screen
       title={conversation?.partnerName ?? 'Messages'}
@@ -55,7 +62,7 @@ export function ConversationScreen(): ReactNode {
     >
       <PracticeLine />
       <QueryState query={{ data: page, error: query.error, refetch: query.refetch }}>
-        {(shown) => <MessageList key={shown.conversation.id} page={shown} />}
+        {(shown) => <MessageList key={shown.conversation.id} page={shown} unsent={unsent} />}
       </QueryState>
     </Screen>
   );

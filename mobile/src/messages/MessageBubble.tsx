@@ -1,7 +1,7 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { serverNow } from '@/api/clock';
@@ -41,7 +41,10 @@ function Footnote({ id, at, mine, state, refusal }: Bubble): ReactNode {
   );
 }
 
-export function MessageBubble({ bubble, partnerName }: { bubble: Bubble; partnerName: string }): ReactNode {
+export const MessageBubble = memo(function MessageBubble({
+  partnerName,
+  ...bubble
+}: Bubble & { partnerName: string }): ReactNode {
   const { body, at, mine, state, startsDay, endsRun } = bubble;
   const delivered = mine && (state === 'sent' || state === 'read');
   return (
@@ -69,4 +72,4 @@ export function MessageBubble({ bubble, partnerName }: { bubble: Bubble; partner
       {endsRun && <Footnote {...bubble} />}
     </View>
   );
-}
+});

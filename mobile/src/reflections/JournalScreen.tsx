@@ -36,7 +36,7 @@ function EntryCard({
         {formatDay(createdAt, serverNow())} · {formatTime(createdAt)}
       </Text>
       <Text numberOfLines={3} tone={body.trim() ? 'foreground' : 'muted'}>
-        {body.trim() || 'Nothing written'}
+        {body.trim().replace(/\s+/g, ' ') || 'Nothing written'}
       </Text>
       <View className="flex-row flex-wrap gap-2 pt-1">
         {shared && <Chip label="Shared" tone="accent" icon={EyeIcon} />}
