@@ -3,6 +3,9 @@ import { ZodError } from 'zod';
 import { conflict, invalid, notFound, Refusal } from './refusal';
 
 const UNAVAILABLE = /^(08|57P|53300|40001|40P01|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND)/;
+// The PostgreSQL driver gives these no code.
+const LOST_CONNECTION =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
 
 function codeOf(error: unknown): string {
   return error instanceof Error && 'code' in error ? String(error.code) : '';
@@ -29,7 +32,7 @@ export function refusalFor(error: unknown): Refusal {
   if (code === '53100' || code === 'ENOSPC') {
     return new Refusal(507, 'storage_full', 'The server has run out of storage, so this was not saved.');
   }
-  if (UNAVAILABLE.test(code)) {
+  if (UNAVAILABLE.test(code) || (error instanceof Error && LOST_CONNECTION.test(error.message))) {
     return new Refusal(503, 'unavailable', 'The server cannot reach its records just now. Please try again.');
   }
   return new Refusal(500, 'server_error', 'Something went wrong on the server. Please try again.');
