@@ -52,4 +52,9 @@ test('a reflection is written offline, shared, unshared, and survives an edit el
   await expect
     .poll(journal)
     .toMatchObject([{ body: 'From the phone, with more' }, { body: 'From the tablet' }]);
+
+  await page.getByRole('button', { name: 'Delete reflection' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'From the tablet' })).toBeVisible();
+  await expect.poll(journal).toMatchObject([{ body: 'From the tablet' }]);
 });

@@ -1,6 +1,7 @@
 import type { Reflection } from '@hypno/contract/reflections/schemas';
 import type { InfiniteData } from '@tanstack/react-query';
 import { dataOf, type ApiClient } from '@/api/client';
+import { ApiError } from '@/api/errors';
 import { defineWrite } from '@/api/pending-writes';
 import { queryClient } from '@/api/query-client';
 import type { ReflectionWrite } from './entries';
@@ -10,7 +11,10 @@ async function deliver(write: ReflectionWrite, client: ApiClient): Promise<Refle
   if (write.action === 'edit') return dataOf(client.PUT('/reflections/{id}', { params, body: write }));
   if (write.action === 'share')
     return dataOf(client.PUT('/reflections/{id}/sharing', { params, body: write }));
-  await client.DELETE('/reflections/{id}', { params });
+  await client.DELETE('/reflections/{id}', { params }).catch((error: unknown) => {
+    // It never reached the server, or this deletion has been there before.
+    if (!(error instanceof ApiError && error.status === 404)) throw error;
+  });
   return null;
 }
 

@@ -108,8 +108,10 @@ it('shows a submission as it was signed after the form changes, and asks again o
 
   await republish('Consent, reworded', false);
   expect(await missingFor(booking)).toEqual([]);
-  await republish('Consent, with new terms', true);
+  await republish('Consent, with new terms', false);
+  await owner.post(`/form-templates/${form.id}/publish`, { signAgain: true });
   expect(await missingFor(booking)).toEqual([form.id]);
+  expect((await owner.get(`/form-templates/${form.id}`)).publishedVersion).toBe(3);
   expect((await submit(client, form.id, { version: 2 })).body.code).toBe('form_changed');
   expect(await owner.get(`/form-submissions/${id}`)).toMatchObject({
     title: 'Consent to hypnotherapy',

@@ -74,23 +74,16 @@ export async function publishTemplate(scope: Scope, id: string, signAgain: boole
   const draft = await readTemplate(scope, id);
   const problem = publishingProblem(draft);
   if (problem) throw invalid(problem, 'fields');
-  if (!draft.hasUnpublishedChanges) return draft;
 
-  const { practiceId, title, introduction, sourcePdfKey, pageCount } = draft;
-  const version = (draft.publishedVersion ?? 0) + 1;
-  await scope.db
-    .insertInto('formVersions')
-    .values({
-      practiceId,
-      templateId: id,
-      version,
-      title,
-      introduction,
-      sourcePdfKey,
-      pageCount,
-      fields: JSON.stringify(draft.fields),
-    })
-    .execute();
+  const { practiceId, title, introduction, sourcePdfKey, pageCount, hasUnpublishedChanges } = draft;
+  const version = (draft.publishedVersion ?? 0) + (hasUnpublishedChanges ? 1 : 0);
+  if (hasUnpublishedChanges) {
+    const fields = JSON.stringify(draft.fields);
+    await scope.db
+      .insertInto('formVersions')
+      .values({ practiceId, templateId: id, version, title, introduction, sourcePdfKey, pageCount, fields })
+      .execute();
+  }
   await scope.db
     .updateTable('formTemplates')
     .set({

@@ -125,14 +125,12 @@ export async function setSharing(
   return opened(scope, after);
 }
 
-/** Deleting what is already gone succeeds, so that a queued deletion can be sent twice. */
 export async function deleteReflection(scope: Scope, id: string): Promise<void> {
   const deleted = await scope.db
     .deleteFrom('reflections')
     .where('id', '=', id)
     .returningAll()
-    .executeTakeFirst();
-  if (!deleted) return;
+    .executeTakeFirstOrThrow(missing);
   await scope.db.updateTable('reflections').set({ copyOfId: null }).where('copyOfId', '=', id).execute();
   await announceChange(scope, deleted);
 }
