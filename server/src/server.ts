@@ -79,7 +79,9 @@ export async function startServer(config: Config, parts: ServerParts = {}): Prom
     ]);
     cleanUps.push(jobs.stop);
     cleanUps.push(
-      scheduleUpkeep(database, (error) => app.log.error(loggable(error), 'database upkeep failed')),
+      scheduleUpkeep(database, config.dataDir, (error) =>
+        app.log.error(loggable(error), 'database upkeep failed'),
+      ),
     );
 
     if (config.databaseUrl) cleanUps.push(joinCluster(platform, config.databaseUrl));

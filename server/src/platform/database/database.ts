@@ -43,7 +43,6 @@ export async function openEmbedded(source: EmbeddedSource): Promise<Database> {
   const unlock = 'folder' in source ? await lockFolder(source.folder) : undefined;
   const embedded = await startEmbedded(source);
   const database = connect('embedded', embedded.pool);
-  await database.pool.query("set timezone = 'UTC'");
   return {
     ...database,
     async close() {

@@ -1,0 +1,123 @@
+import type { Page } from '@playwright/test';
+import { untilMediaFlows } from '../../bench/support/call-measures';
+import { addRecording } from '../../server/testing/assignments';
+import { seated } from '../../server/testing/call';
+import { newEmail } from '../../server/testing/people';
+import { openTab, signInTab } from '../support/app';
+import { phone } from '../support/browser';
+import {
+  admit,
+  button,
+  endSession,
+  enterWaitingRoom,
+  expectVideoAndSound,
+  watchCalls,
+} from '../support/call';
+import { expect, test } from './support/fixtures';
+import type { Installation } from './support/installation';
+import { queryOnce } from './support/postgres';
+import { at, openPractice } from './support/practice';
+
+/** Two servers that share nothing but the database and the store. */
+const twoServers = (installation: Installation) =>
+  Promise.all([
+    installation.serve(),
+    installation.serve({ settings: { DATA_DIR: `${installation.folder}/other` } }),
+  ]);
+
+test('the main job runs across two servers, and the call outlives each of them', async ({
+  install,
+  postgres,
+  s3,
+  browser,
+}) => {
+  const installation = await install({ DATABASE_URL: postgres.url, ...s3.settings });
+  const [hers, his] = await twoServers(installation);
+  const { practitioner, client, bookSoon } = await openPractice(hers.url, installation.mailbox);
+  const recording = await addRecording(practitioner, 4);
+  const booking = await bookSoon();
+
+  async function open(url: string, token: string, path: string): Promise<Page> {
+    const page = await browser.newPage({ ...phone, serviceWorkers: 'block' });
+    await watchCalls(page);
+    await signInTab(page, token, path, url);
+    return page;
+  }
+  const dana = await open(hers.url, practitioner.token, '/');
+  const sam = await open(his.url, client.token, `/join/${booking.id}`);
+  await enterWaitingRoom(sam);
+  await admit(dana);
+  await expectVideoAndSound(dana, sam);
+
+  const seatHolders = async () =>
+    (await queryOnce(postgres.url, 'select socket_id from call_seats where socket_id is not null')).map(
+      (seat) => seat.socket_id,
+    );
+  for (const server of [hers, his]) {
+    const before = await seatHolders();
+    await server.kill();
+    await untilMediaFlows([dana, sam]);
+    await server.start();
+    await expect.poll(seatHolders, { timeout: 60_000 }).not.toEqual(expect.arrayContaining(before));
+    await expect.poll(seatHolders).toHaveLength(2);
+    await expectVideoAndSound(dana, sam);
+  }
+
+  await endSession(dana);
+  await expect(sam.getByRole('heading', { name: 'In session' })).toBeHidden();
+
+  await dana.goto(`${hers.url}/app/client/${client.profileId}`);
+  await button(dana, 'Assign').click();
+  await dana.getByRole('checkbox', { name: recording.title }).click();
+  await button(dana, 'Assign 1 item').click();
+  await sam.goto(`${his.url}/app/`);
+  await openTab(sam, 'Assignments');
+  await sam.getByRole('button', { name: recording.title }).click();
+  await button(sam, 'Play').click();
+  await button(sam, 'I understand').click();
+  await expect(dana.getByText('Completed today').filter({ visible: true }).first()).toBeVisible({
+    timeout: 60_000,
+  });
+  await Promise.all([dana.close(), sam.close()]);
+});
+
+test('two servers run each job once, and reach each other again after the database restarts', async ({
+  install,
+  postgres,
+}) => {
+  const installation = await install({ DATABASE_URL: postgres.url });
+  const servers = await twoServers(installation);
+  const { practitioner, client, bookSoon } = await openPractice(servers[0].url, installation.mailbox);
+  const booking = await bookSoon();
+
+  const invited = Array.from({ length: 30 }, newEmail);
+  await Promise.all(
+    invited.map((email, index) => at(servers[index % 2]!.url, practitioner).post('/invitations', { email })),
+  );
+  await expect
+    .poll(() => queryOnce(postgres.url, `select from jobs where name = 'mail'`), { timeout: 60_000 })
+    .toEqual([]);
+  expect(invited.map((email) => installation.mailbox.to(email).length)).toEqual(invited.map(() => 1));
+
+  const elsewhere = at(servers[1].url, client);
+  const watchers = await Promise.all([practitioner.connect(), elsewhere.connect()]);
+  await postgres.restart();
+  // They may have missed events, so they are made to reconnect and refetch.
+  await expect.poll(() => watchers.filter(({ connected }) => connected)).toEqual([]);
+
+  const [dana, sam] = [await seated(practitioner, booking.id), await seated(elsewhere, booking.id)];
+  const offer = {
+    kind: 'offer',
+    link: 'link',
+    round: 1,
+    sdp: Array.from({ length: 1000 }, () => crypto.randomUUID()).join(),
+  };
+  await dana.send('call:signal', offer);
+  await expect.poll(() => sam.heard('call:signal')).toEqual([offer]);
+  const attachments = await queryOnce(postgres.url, 'select payload from socket_attachments');
+  expect(attachments.map(({ payload }) => payload.includes(offer.sdp.slice(0, 36)))).toEqual([false]);
+
+  await at(servers[0].url, client).post('/auth/signout', {});
+  await expect.poll(() => sam.socket.connected).toBe(false);
+  dana.socket.close();
+});
