@@ -9,3 +9,4 @@ import '@/messages/message-queue';
 import '@/reflections/reflection-writes';
 
 // notes
+import '@/notes/note-write';

@@ -1,3 +1,4 @@
+import { isMinorOn } from '@hypno/contract/clients/age';
 import {
   acceptanceSchema,
   invitationCodeField,
@@ -8,6 +9,7 @@ import { msBetween } from '@hypno/contract/time';
 import type { Selectable } from 'kysely';
 import { z } from 'zod';
 import type { Invitations } from '../../generated/tables';
+import { watchComingOfAge } from '../guardians/coming-of-age';
 import type { Api } from '../platform/http/api';
 import { conflict, Refusal } from '../platform/refusal';
 import type { Account } from '../platform/scope';
@@ -55,7 +57,17 @@ async function openInvitation({ db, userId, now }: Account, code: string): Promi
     .where('userId', 'in', [userId, invitation.practitionerId])
     .execute();
 
-  const isMember = memberships.some((held) => held.userId === userId && held.role === role);
+  const profiles = await db
+    .selectFrom('clientProfiles')
+    .select(['hasGuardian', 'dateOfBirth'])
+    .where((is) => is.and({ practiceId, managedByUserId: userId }))
+    .execute();
+  const today = dayIn(invitation.timezone, now);
+  // A guardian whose children have all come of age has nothing left to open, and joins afresh.
+  const reachesProfile = profiles.some((each) => !each.hasGuardian || isMinorOn(each.dateOfBirth, today));
+
+  const holdsRole = memberships.some((held) => held.userId === userId && held.role === role);
+  const isMember = holdsRole && (role !== 'client' || reachesProfile);
   const canTakeOver = invitation.clientProfileId !== null && !usedAt && email === invitation.email;
   if (isMember && !canTakeOver) return { ...invitation, alreadyMember: true };
 
@@ -118,6 +130,7 @@ async function makeProfile(
       .values({ ...profile, practitionerId })
       .returning('id')
       .executeTakeFirstOrThrow());
+  if (child) await watchComingOfAge(account.inPractice(practiceId), id);
   return id;
 }
 
