@@ -70,7 +70,7 @@ function SwitchButton({ name, purpose, onPress, children }: SwitchButtonProps): 
       className="min-h-11 shrink flex-row items-center gap-2 rounded-full border border-border bg-surface pl-2.5 pr-3 active:bg-default"
     >
       {children}
-      <Text variant="detail" tone="foreground" numberOfLines={1} className="shrink font-semibold">
+      <Text variant="detail" tone="foreground" compact numberOfLines={1} className="shrink font-semibold">
         {name}
       </Text>
       <CaretDownIcon size={14} color={colors.muted} weight="bold" />

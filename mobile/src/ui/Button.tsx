@@ -59,7 +59,7 @@ export function Button({
       testID={testID}
       onPress={() => onPress()}
       className={cn(
-        'h-auto max-w-full rounded-full py-2',
+        'h-auto max-w-full rounded-[28px] py-2',
         small ? 'min-h-11 px-4' : 'min-h-13 px-5',
         className,
       )}

@@ -79,7 +79,7 @@ export function Badge({ count }: { count: number }): ReactNode {
   if (count <= 0) return null;
   return (
     <View className="min-w-5 items-center rounded-full bg-accent px-1.5 py-px">
-      <Text variant="small" maxFontSizeMultiplier={1.3} className="font-bold text-accent-foreground">
+      <Text variant="small" compact className="font-bold text-accent-foreground">
         {count > 99 ? '99+' : count}
       </Text>
     </View>

@@ -46,7 +46,8 @@ function RowBody({
   tone,
   children,
   trailing,
-}: RowContent & { trailing: ReactNode }): ReactNode {
+  value,
+}: RowContent & { trailing: ReactNode; value?: string }): ReactNode {
   const divided = use(InGroup);
   return (
     <View className="flex-row items-center gap-3 pl-4">
@@ -58,7 +59,17 @@ function RowBody({
         )}
       >
         <View className="flex-1 gap-0.5">
-          <Text tone={tone}>{title}</Text>
+          {/* A value that does not fit beside the title drops below it. */}
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text tone={tone} className="shrink">
+              {title}
+            </Text>
+            {value !== undefined && (
+              <Text variant="detail" className="shrink">
+                {value}
+              </Text>
+            )}
+          </View>
           {detail !== undefined && <Text variant="detail">{detail}</Text>}
           {children}
         </View>
@@ -81,28 +92,13 @@ interface RowProps extends RowContent {
 
 export function Row({
   onPress,
-  value,
   trailing = onPress && <CaretRightIcon size={16} color={colors.muted} weight="bold" />,
   disabled,
   accessibilityLabel,
   testID,
   ...content
 }: RowProps): ReactNode {
-  const body = (
-    <RowBody
-      {...content}
-      trailing={
-        <>
-          {value !== undefined && (
-            <Text variant="detail" className="max-w-1/2 text-right">
-              {value}
-            </Text>
-          )}
-          {trailing}
-        </>
-      }
-    />
-  );
+  const body = <RowBody {...content} trailing={trailing} />;
   if (!onPress) return <View testID={testID}>{body}</View>;
   return (
     <Pressable

@@ -104,12 +104,12 @@ function Header({ title, subtitle, action, onBack = () => goBack() }: HeaderProp
         )}
         <View className="flex-1">
           {title !== undefined && (
-            <Text variant={back ? 'heading' : 'title'} numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            <Text variant={back ? 'heading' : 'title'} numberOfLines={2} compact>
               {title}
             </Text>
           )}
           {subtitle !== undefined && (
-            <Text variant="detail" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            <Text variant="detail" numberOfLines={2} compact>
               {subtitle}
             </Text>
           )}
