@@ -2,13 +2,13 @@ import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
 import { MicrophoneSlashIcon } from 'phosphor-react-native/src/icons/MicrophoneSlash';
 import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import { VideoCameraSlashIcon } from 'phosphor-react-native/src/icons/VideoCameraSlash';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { IconButton } from '@/ui/Button';
 import { setCameraOff, setMuted, useOwnDevices } from './engine/own-devices';
 
 export const CONTROL_SIZE = 52;
 
-export function SharingButtons(): ReactNode {
+export const SharingButtons = memo(function SharingButtons(): ReactNode {
   const { muted, cameraOff, problems } = useOwnDevices();
   return (
     <>
@@ -32,4 +32,4 @@ export function SharingButtons(): ReactNode {
       />
     </>
   );
-}
+});

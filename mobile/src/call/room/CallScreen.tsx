@@ -1,9 +1,9 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCallStore } from '../call-store';
-import { stageOf } from '../rules/machine';
+import { stageOf, type CallState } from '../rules/machine';
 import { CallControls } from './CallControls';
 import { CallHeader } from './CallHeader';
 import { CallNotices } from './CallNotices';
@@ -15,24 +15,40 @@ export function CallScreen(): ReactNode {
   const { bookingId } = useLocalSearchParams<{ bookingId?: string }>();
   const call = useCallStore(({ current }) => current?.call);
   const [openedEmpty] = useState(!call);
-  const { top, bottom } = useSafeAreaInsets();
 
   // Reached by a reload. Otherwise the call has just been closed, and whoever closed it is navigating away.
   if (!call) return openedEmpty && <Redirect href={bookingId ? `/join/${bookingId}` : '/'} />;
-  if (call.outcome) return <CallOutcome call={call} outcome={call.outcome} />;
+  return call.outcome ? <CallOutcome call={call} outcome={call.outcome} /> : <LiveCall call={call} />;
+}
 
-  const stage = stageOf(call);
-  const waiting = stage === 'entering' || stage === 'waiting';
+const Header = memo(CallHeader);
+const Controls = memo(CallControls);
+
+function isWaiting(call: CallState): boolean {
+  return ['entering', 'waiting'].includes(stageOf(call));
+}
+
+function LiveCall({ call }: { call: CallState }): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const waiting = isWaiting(call);
+  // At Admit the buttons are redrawn at leisure, so that they do not hold up the first frame.
+  const settled = useDeferredValue(call);
   return (
-    <View className="flex-1 gap-2 bg-background px-3" style={{ paddingTop: top + 8, paddingBottom: Math.max(bottom, 16) }}>
-      <CallHeader call={call} waiting={waiting} />
+    <View
+      className="flex-1 gap-2 bg-background px-3"
+      style={{ paddingTop: top + 8, paddingBottom: Math.max(bottom, 16) }}
+    >
+      <Header call={settled} waiting={isWaiting(settled)} />
       <CallNotices call={call} waiting={waiting} />
       <View className="flex-1">
         {/* Already in place under the waiting room, so that the first frame waits for nothing. */}
-        <TheirTile stage={stage} hidden={waiting} />
-        {waiting ? <WaitingRoom call={call} /> : <OwnTile className="absolute bottom-3 right-3 h-39 w-29 border border-border" />}
+        <TheirTile stage={stageOf(call)} hidden={waiting} />
+        {waiting && <WaitingRoom call={call} />}
+        {!waiting && !isWaiting(settled) && (
+          <OwnTile className="absolute bottom-3 right-3 h-39 w-29 border border-border" />
+        )}
       </View>
-      <CallControls call={call} waiting={waiting} />
+      <Controls call={settled} waiting={isWaiting(settled)} />
     </View>
   );
 }
