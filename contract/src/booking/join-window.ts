@@ -57,3 +57,10 @@ export function needsOutcome(booking: TimedBooking, now: string): boolean {
   if (!isOpen(booking.status)) return false;
   return Date.parse(now) >= minutesAfter(booking.end, booking.status === 'confirmed' ? 0 : ABANDONED_MINUTES);
 }
+
+/** For a session held outside the app, or never ended. A live one is ended from the call, which tells the client. */
+export function canMarkCompleted(booking: TimedBooking, now: string): boolean {
+  const hasBegun =
+    booking.status === 'confirmed' && Date.parse(now) >= minutesAfter(booking.start, NO_SHOW_MINUTES);
+  return hasBegun || needsOutcome(booking, now);
+}
