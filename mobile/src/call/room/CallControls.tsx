@@ -6,6 +6,7 @@ import { PhoneDisconnectIcon } from 'phosphor-react-native/src/icons/PhoneDiscon
 import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { NotesSheet } from '@/notes/NotesSheet';
 import { IconButton } from '@/ui/Button';
 import { choose } from '@/ui/confirm';
 import { goBack } from '@/ui/navigation';
@@ -77,6 +78,9 @@ export function CallControls({ call, waiting }: { call: CallState; waiting: bool
         ))}
         <SoftVoiceSwitch />
       </Sheet>
+      {call.side === 'practitioner' && (
+        <NotesSheet bookingId={call.bookingId} open={open === 'notes'} onClose={close} />
+      )}
       {open === 'rest' && !waiting && <RestView call={call} onWake={close} />}
     </View>
   );
