@@ -26,16 +26,12 @@ export function SuggestSession({ clientProfileId }: { clientProfileId: string })
   });
   return (
     <>
-      <ListGroup
-        footnote={
-          suggestion ? 'It shows on their Home screen, and is not held until they book it.' : undefined
-        }
-      >
+      <ListGroup footnote={suggestion ? 'They see it on Home. It is not held until they book.' : undefined}>
         {suggestion ? (
           <Row
             icon={CalendarCheckIcon}
-            title={`Suggested: ${labels.dayAndTime(suggestion.start)}`}
-            detail={suggestion.serviceName}
+            title="Session suggested"
+            detail={`${labels.dayAndTime(suggestion.start)} · ${suggestion.serviceName}`}
             trailing={
               <Button
                 small
