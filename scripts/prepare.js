@@ -1,22 +1,24 @@
 // npm runs this after every install in a checkout, where nothing should be built, and in its temporary
-// clone when the package is installed from a git URL, where it is the only chance to build.
+// clone when the package comes from a git URL, where it is the only chance to build.
 import { execFileSync } from 'node:child_process';
-import { existsSync, realpathSync } from 'node:fs';
+import { realpathSync } from 'node:fs';
 import { sep } from 'node:path';
 
-const startedIn = realpathSync(process.env.INIT_CWD ?? '.') + sep;
-const installingFromGit =
-  process.env.npm_command !== 'pack' && !startedIn.startsWith(realpathSync('.') + sep);
+const {
+  INIT_CWD = '.',
+  npm_config_global,
+  npm_execpath,
+  _PACOTE_NO_PREPARE_: inTemporaryClone,
+} = process.env;
 
-function npm(...args) {
-  execFileSync(process.execPath, [process.env.npm_execpath, ...args], {
-    stdio: 'inherit',
-    env: { ...process.env, npm_config_global: 'false', npm_config_prefix: process.cwd() },
-  });
+// npm would link the clone in place of the package, delete it, and leave a broken command behind.
+if (inTemporaryClone && npm_config_global === 'true') {
+  console.error(
+    'npm cannot build a global package from a git URL. Leave out --global, or run `npm pack <git URL>` and install that file.',
+  );
+  process.exit(1);
 }
 
-if (installingFromGit) {
-  // A global install leaves the clone without its build tools.
-  if (!existsSync('node_modules/tsx')) npm('ci', '--include=dev');
-  npm('run', 'build');
+if (!(realpathSync(INIT_CWD) + sep).startsWith(realpathSync('.') + sep)) {
+  execFileSync(process.execPath, [npm_execpath, 'run', 'build'], { stdio: 'inherit' });
 }

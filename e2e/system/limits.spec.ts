@@ -66,8 +66,14 @@ test('input past each limit is refused by name, within 1 GB of memory and with n
         ),
     ],
     [/25 MB/, () => uploadZeros(practitioner, '/form-templates/pdf', 30, false)],
-    [/100 pages/, async () => practitioner.request('POST', '/form-templates/pdf', await pdfWith(101, 0))],
-    [/1,000 fields/, async () => practitioner.request('POST', '/form-templates/pdf', await pdfWith(1, 1001))],
+    [
+      /101 pages.*up to 100\./,
+      async () => practitioner.request('POST', '/form-templates/pdf', await pdfWith(101, 0)),
+    ],
+    [
+      /1,001 fields.*up to 1,000/,
+      async () => practitioner.request('POST', '/form-templates/pdf', await pdfWith(1, 1001)),
+    ],
     [/1 MB/, () => client.request('POST', '/messages', message('a'.repeat(MEGABYTE)))],
     [/4,000/, () => client.request('POST', '/messages', message('a'.repeat(4001)))],
     [/50,000/, () => client.request('PUT', `/reflections/${randomUUID()}`, reflection)],
