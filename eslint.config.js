@@ -6,7 +6,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const tests = ['**/*.test.{ts,tsx}', 'e2e/**', 'bench/**', '*/testing/**'];
+const tests = ['**/*.test.{ts,tsx}', 'e2e/**', 'bench/**', '*/testing/**', '**/__mocks__/**'];
 
 export default defineConfig(
   globalIgnores(['**/{dist,generated,.cache,.expo}/', 'mobile/{ios,android}/', 'test-results/', 'data/']),

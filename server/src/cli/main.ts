@@ -22,9 +22,18 @@ const program = new Command('hypnotherapy-practice')
   .showHelpAfterError();
 
 const withSettings = (usage: string, description: string): Command =>
-  program.command(usage).description(description).option('--settings <file>', 'the settings file (default: practice.env)');
+  program
+    .command(usage)
+    .description(description)
+    .option('--settings <file>', 'the settings file (default: practice.env)');
 
 // Each command loads only its own code, so that help and init answer at once.
+program
+  .command('demo')
+  .description('run a sample practice, to try the product')
+  .option('--lan', 'let other devices on this network open it, such as a development build on a phone')
+  .action(async (options) => closeOnSignal(await (await import('../demo/run-demo')).runDemo(options)));
+
 withSettings('init', 'write the settings for a real practice, with a new key, and a coturn config')
   .argument('<address>', 'the address that people will use, such as practice.example.com')
   .action(async (address, options) => (await import('./init')).init(address, options));
@@ -33,9 +42,10 @@ withSettings('serve', 'run a real practice').action(async (options) =>
   closeOnSignal(await (await import('./serve')).serve(options)),
 );
 
-withSettings('backup [file]', 'write every record and file to one encrypted archive; the server may be running').action(
-  async (file, options) => (await import('./backup-commands')).backup(file, options),
-);
+withSettings(
+  'backup [file]',
+  'write every record and file to one encrypted archive; the server may be running',
+).action(async (file, options) => (await import('./backup-commands')).backup(file, options));
 
 withSettings('restore <file>', 'fill an empty installation from a backup, on either database')
   .option('--check', 'only check that the backup is whole and that the key fits')
