@@ -22,9 +22,9 @@ export const ClientRow = memo(function ClientRow({ client, first, last }: Client
   return (
     <View
       className={cn(
-        'overflow-hidden border-x border-b border-border bg-surface',
-        first && 'rounded-t-card border-t',
-        last && 'rounded-b-card',
+        'overflow-hidden border-x border-t border-border bg-surface',
+        first && 'rounded-t-card',
+        last && 'rounded-b-card border-b',
       )}
     >
       <Row

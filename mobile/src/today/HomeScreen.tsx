@@ -88,7 +88,7 @@ function UpcomingCard({ booking }: { booking: Booking }): ReactNode {
   const { id, status, formsDue } = booking;
   const [form] = formsDue;
   const under: Partial<Record<Booking['status'], string>> = {
-    in_waiting: 'Checked in',
+    in_waiting: 'Ready to begin',
     in_progress: 'In progress',
   };
   return (

@@ -87,7 +87,7 @@ function DayView({ day, now, isToday }: { day: PractitionerDay; now: Instant; is
   const afterwards = following
     ? `Next: ${following.clientName}. ${dayAndTime(following.start)}.`
     : 'Nothing further is booked.';
-  const needs = isToday && <NeedsYou needs={needsOf(day, now)} />;
+  const needs = isToday && <NeedsYou needs={needsOf(day, now)} folded={next !== null} />;
 
   if (sessions.length === 0 && !next) {
     return (
@@ -107,13 +107,12 @@ function DayView({ day, now, isToday }: { day: PractitionerDay; now: Instant; is
       {isToday && !next && (
         <Notice tone="success" icon={CheckCircleIcon} title="No more sessions today" message={afterwards} />
       )}
-      {!next && needs}
+      {needs}
       {sessions.length > 0 && (
         <Section title="Schedule">
           <DayTimeline sessions={sessions} now={now} isToday={isToday} />
         </Section>
       )}
-      {next && needs}
     </>
   );
 }

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { api } from '@/api/client';
 import { AssignPanel } from '@/assignments/AssignPanel';
+import { useBooking } from '@/booking/queries';
 import { SuggestSession } from '@/booking/SuggestSession';
 import { JoinButton } from '@/call/JoinButton';
 import { NoteEditor } from '@/notes/NoteEditor';
@@ -12,6 +14,7 @@ import { QueryState } from '@/ui/QueryState';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { useTimeLabels } from '@/ui/use-time-labels';
+import { SameTimeNextWeek } from './SameTimeNextWeek';
 import { useSession } from './use-session';
 
 /** Every part saves as it is done and none is required, so Done only leaves. */
@@ -24,6 +27,7 @@ export function WrapUpScreen(): ReactNode {
     meta: { topics: ['notes'] },
     onSuccess: goHome,
   });
+  const booking = useBooking(id).data;
   const ended = query.data?.session;
 
   return (
@@ -39,7 +43,10 @@ export function WrapUpScreen(): ReactNode {
               <NoteEditor key={id} bookingId={id} />
             </Section>
             <AssignPanel clientProfileId={session.clientProfileId} />
-            <SuggestSession clientProfileId={session.clientProfileId} />
+            <View className="gap-2">
+              <SuggestSession clientProfileId={session.clientProfileId} />
+              {booking && <SameTimeNextWeek booking={booking} />}
+            </View>
             {session.status === 'completed' && <JoinButton booking={session} />}
             {hasNoNote && (
               <Button

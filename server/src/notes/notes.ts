@@ -31,21 +31,14 @@ export async function clientOfOwnSession({ db, userId }: Scope, bookingId: strin
 async function currentTexts({ db, cipher }: Scope, bookingId: string): Promise<StoredText[]> {
   const rows = await db
     .selectFrom('sessionNotes')
-    // As text, or the editor ids in it would be camel-cased like column names.
-    .select((row) => [
-      'id',
-      'body',
-      'createdAt',
-      'updatedAt',
-      row.cast<string>('version', 'text').as('version'),
-    ])
+    .select(['id', 'body', 'version', 'createdAt', 'updatedAt'])
     .where((is) => is.and({ bookingId, replaced: false }))
     .orderBy('id')
     .execute();
   return rows.map((row) => ({
     ...row,
     body: cipher.decrypt(row.body),
-    version: JSON.parse(row.version) as TextVersion,
+    version: row.version as TextVersion,
   }));
 }
 
