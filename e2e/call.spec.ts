@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import { mediaCounters } from '../bench/support/call-measures';
 import { signInTab } from './support/app';
-import { admit, button, endSession, enterWaitingRoom, expectVideoAndSound, sampleCheckIn, sendBack } from './support/call';
+import {
+  admit,
+  button,
+  endSession,
+  enterWaitingRoom,
+  expectVideoAndSound,
+  sampleCheckIn,
+  sendBack,
+} from './support/call';
 import { arrangeSession, openings } from './support/call-session';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { MediaWire } from './support/media-wire';
@@ -16,7 +24,10 @@ async function expectLinkedInSilence(...pages: Page[]) {
   }
 }
 
-test('check 7: Admit puts both in the call, and nothing is sent before it or after a send-back', async ({ server, newDevice }) => {
+test('check 7: Admit puts both in the call, and nothing is sent before it or after a send-back', async ({
+  server,
+  newDevice,
+}) => {
   const { hers, his, bothWait, status } = await arrangeSession(server, newDevice);
   await bothWait();
   await expect(his.getByText('Your practitioner cannot see or hear you yet')).toBeVisible();
@@ -61,7 +72,11 @@ test('check 8: another microphone takes over on the same connection', async ({ s
   await choice(his, 'fake_device_2').click();
   await choice(his, 'Fake Audio Output 1').click();
   await his.getByRole('switch', { name: 'Soft voice' }).click();
-  await sent().toMatchObject({ microphone: 'Fake Audio Input 2', camera: 'fake_device_2', noiseSuppression: false });
+  await sent().toMatchObject({
+    microphone: 'Fake Audio Input 2',
+    camera: 'fake_device_2',
+    noiseSuppression: false,
+  });
   await sent().toMatchObject({ speaker: 'Fake Audio Output 1' });
   await button(his, 'Close').click();
   await expectVideoAndSound(hers, his);
@@ -107,7 +122,9 @@ test('check 8: another microphone takes over on the same connection', async ({ s
         (await list()).filter(({ label }) => label !== 'Fake Audio Input 2');
       navigator.mediaDevices.dispatchEvent(new Event('devicechange'));
     });
-    await expect(his.getByText('Fake Audio Input 2 was disconnected. Now using Fake Default Audio Input.')).toBeVisible();
+    await expect(
+      his.getByText('Fake Audio Input 2 was disconnected. Now using Fake Default Audio Input.'),
+    ).toBeVisible();
     await sent().toMatchObject({ microphone: 'Fake Default Audio Input' });
   });
 
@@ -121,7 +138,10 @@ test('check 8: another microphone takes over on the same connection', async ({ s
   });
 });
 
-test('check 9: after ten seconds without a network the call resumes in the same room', async ({ server, newDevice }) => {
+test('check 9: after ten seconds without a network the call resumes in the same room', async ({
+  server,
+  newDevice,
+}) => {
   const { hers, his, talk, status } = await arrangeSession(server, newDevice);
   const wire = new MediaWire();
   await Promise.all([wire.attach(hers), wire.attach(his)]);
@@ -151,7 +171,10 @@ test('check 9: after ten seconds without a network the call resumes in the same 
   wire.close();
 });
 
-test('with a blocked microphone and a busy camera a client can listen, and then move to another device', async ({ server, newDevice }) => {
+test('with a blocked microphone and a busy camera a client can listen, and then move to another device', async ({
+  server,
+  newDevice,
+}) => {
   const { hers, his, practitioner, client, open } = await arrangeSession(server, newDevice);
   await his.addInitScript(() => {
     const real = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
@@ -168,6 +191,9 @@ test('with a blocked microphone and a busy camera a client can listen, and then 
   await expectAccessible(his);
   await enterWaitingRoom(his);
   await expect(his.getByText('Dana Whitlock is not here yet.')).toBeVisible();
+  await button(his, 'Message your practitioner').click();
+  await expect(his).toHaveURL(/\/conversation\//);
+  await button(his, 'In the waiting room. Return to the call').click();
 
   await admit(hers);
   await expectVideoAndSound(his);

@@ -74,7 +74,7 @@ async function twentyCalls({ hers, his, talk }: Awaited<ReturnType<typeof arrang
   for (const [index, page] of pages.entries()) {
     await expect.poll(async () => (await leftovers(page)).timers).toBeLessThanOrEqual(before[index]!.timers);
     const growth = (await heapBytes(page)) - heaps[index]!;
-    test.info().annotations.push({ type: 'heap growth', description: `${(growth / 1e6).toFixed(1)} MB` });
+    console.log(`After ${CALLS} calls the heap has grown by ${(growth / 1e6).toFixed(1)} MB`);
     expect(growth).toBeLessThan(10e6);
   }
 }

@@ -27,7 +27,11 @@ async function leaveOtherSession(): Promise<boolean> {
 }
 
 /** Opens a booking's call, or returns to it. */
-export async function goToRoom(bookingId: string, entry: Entry = {}, how?: 'navigate' | 'replace'): Promise<void> {
+export async function goToRoom(
+  bookingId: string,
+  entry: Entry = {},
+  how?: 'navigate' | 'replace',
+): Promise<void> {
   const alreadyThere = callIsLive() && useCallStore.getState().current?.call.bookingId === bookingId;
   if (alreadyThere) {
     if (entry.admit) void commandRoom('room:admit');
@@ -38,4 +42,9 @@ export async function goToRoom(bookingId: string, entry: Entry = {}, how?: 'navi
 
 export function admitArrival({ bookingId }: Pick<Arrival, 'bookingId'>): void {
   void goToRoom(bookingId, { admit: true });
+}
+
+export function openConversation(): void {
+  const { details } = useCallStore.getState();
+  if (details) router.push(`/conversation/${details.clientProfileId}`);
 }

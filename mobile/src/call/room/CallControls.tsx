@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { HeadphonesIcon } from 'phosphor-react-native/src/icons/Headphones';
 import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
@@ -12,6 +13,7 @@ import { choose } from '@/ui/confirm';
 import { goBack } from '@/ui/navigation';
 import { Sheet } from '@/ui/Sheet';
 import { closeCall, commandRoom } from '../call-actions';
+import { openConversation } from '../call-navigation';
 import { deviceKinds, DevicePicker, SoftVoiceSwitch } from '../DevicePickers';
 import { DeviceProblems } from '../DeviceProblems';
 import { useOwnDevices } from '../engine/own-devices';
@@ -58,10 +60,19 @@ export function CallControls({ call, waiting }: { call: CallState; waiting: bool
         label="Devices"
         onPress={() => setOpen('devices')}
       />
-      {call.side === 'practitioner' ? (
-        <IconButton {...round} icon={NotePencilIcon} label="Private Notes" onPress={() => setOpen('notes')} />
-      ) : (
-        !waiting && <IconButton {...round} icon={MoonIcon} label="Rest" onPress={() => setOpen('rest')} />
+      {call.side === 'practitioner' && (
+        <IconButton {...round} icon={NotePencilIcon} label="Private notes" onPress={() => setOpen('notes')} />
+      )}
+      {call.side === 'client' && waiting && (
+        <IconButton
+          {...round}
+          icon={ChatCircleIcon}
+          label="Message your practitioner"
+          onPress={openConversation}
+        />
+      )}
+      {call.side === 'client' && !waiting && (
+        <IconButton {...round} icon={MoonIcon} label="Rest" onPress={() => setOpen('rest')} />
       )}
       <IconButton
         {...round}

@@ -8,6 +8,7 @@ import { goBack } from '@/ui/navigation';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { commandRoom } from '../call-actions';
+import { openConversation } from '../call-navigation';
 import { useCallStore } from '../call-store';
 import { describeSessionTime } from '../rules/durations';
 import type { CallState } from '../rules/machine';
@@ -21,6 +22,11 @@ export function CallHeader({ call, waiting }: { call: CallState; waiting: boolea
   const admittedAt = call.room?.admittedAt;
   const isPractitioner = call.side === 'practitioner';
 
+  function message(): void {
+    setShowingContacts(false);
+    openConversation();
+  }
+
   function sendBack(): void {
     setShowingContacts(false);
     void commandRoom('room:send-back');
@@ -28,7 +34,12 @@ export function CallHeader({ call, waiting }: { call: CallState; waiting: boolea
 
   return (
     <View className="flex-row items-center gap-2">
-      <IconButton icon={CaretDownIcon} label="Minimise the call" variant="secondary" onPress={() => goBack()} />
+      <IconButton
+        icon={CaretDownIcon}
+        label="Minimise the call"
+        variant="secondary"
+        onPress={() => goBack()}
+      />
       <View className="flex-1 items-center">
         <Text variant="label" role="heading" maxFontSizeMultiplier={1.5}>
           {waiting ? 'Waiting Room' : 'In session'}
@@ -36,12 +47,18 @@ export function CallHeader({ call, waiting }: { call: CallState; waiting: boolea
         {isPractitioner && !waiting && admittedAt && end && <SessionTime admittedAt={admittedAt} end={end} />}
       </View>
       {isPractitioner ? (
-        <IconButton icon={AddressBookIcon} label="Client details" variant="secondary" onPress={() => setShowingContacts(true)} />
+        <IconButton
+          icon={AddressBookIcon}
+          label="Client details"
+          variant="secondary"
+          onPress={() => setShowingContacts(true)}
+        />
       ) : (
         <View className="w-11" />
       )}
       <Sheet open={showingContacts} title={name} onClose={() => setShowingContacts(false)}>
         <ClientContacts />
+        <Button label="Message" variant="secondary" onPress={message} />
         {!waiting && <Button label="Send back to the waiting room" variant="secondary" onPress={sendBack} />}
       </Sheet>
     </View>

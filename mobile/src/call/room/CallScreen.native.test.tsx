@@ -5,6 +5,9 @@ import { useCallStore } from '../call-store';
 import { quietReport } from '../engine/link-monitor';
 import { advance, RETRY_MS, startState, type CallEvent } from '../rules/machine';
 
+// The real sheet needs more of reanimated than its mock has.
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+
 const { bookingId, tokens } = samples;
 const seat = { attempt: 'a', connected: true };
 const room = (version: number, status: 'in_waiting' | 'in_progress'): CallEvent => ({
