@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useNow } from '@/api/clock';
 import { JoinButton } from '@/call/JoinButton';
+import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { colors } from '@/ui/theme';
 import { ChangeButtons } from './ChangeButtons';
@@ -13,14 +14,11 @@ import { Flags } from './Flags';
 import { SessionSummary } from './SessionSummary';
 
 export function SessionCard({ booking, past }: { booking: Booking; past: boolean }): ReactNode {
+  const open = (): void => router.push(`/booking/${booking.id}`);
   const now = useNow(60_000);
   return (
     <Card className="mb-3">
-      <Pressable
-        role="button"
-        onPress={() => router.push(`/booking/${booking.id}`)}
-        className="gap-3 active:opacity-70"
-      >
+      <Pressable role="button" onPress={open} className="gap-3 active:opacity-70">
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
             <SessionSummary {...booking} quiet={past} />
@@ -30,6 +28,7 @@ export function SessionCard({ booking, past }: { booking: Booking; past: boolean
         <Flags booking={booking} />
       </Pressable>
       {canJoin(booking, now) && <JoinButton booking={booking} />}
+      {booking.status === 'pending_payment' && <Button small label="Finish paying" onPress={open} />}
       <ChangeButtons key={booking.id} booking={booking} />
     </Card>
   );
