@@ -1,5 +1,22 @@
 create index on bookings (practitioner_id, start) where status in ('confirmed', 'in_waiting', 'in_progress');
 
+-- Look-ups that few rows need. As subqueries, their tables' policies would be set up for every request.
+create function client_name(profile uuid) returns text language plpgsql stable as $$
+begin
+  return (select name from client_profiles where id = profile);
+end $$;
+
+create function user_name(person uuid) returns text language plpgsql stable as $$
+begin
+  return (select display_name from users where id = person);
+end $$;
+
+create function claimed_minor(booking uuid) returns integer language plpgsql stable as $$
+begin
+  return (select coalesce(sum(amount_minor), 0) from payments
+    where booking_id = booking and status = 'pending' and claimed_at is not null);
+end $$;
+
 -- The caller's own sessions as her day shows them, with the API's names. A hold is no session.
 -- Each "offset 0" keeps a look-up by key from being planned as a join over a whole table.
 create view day_sessions with (security_invoker) as
@@ -7,8 +24,7 @@ select
   b.id, b.start, b."end", b.status, b.currency,
   b.client_profile_id as "clientProfileId",
   client.name as "clientName",
-  case when client.has_guardian then (select display_name from users where id = client.managed_by_user_id) end
-    as "guardianName",
+  case when client.has_guardian then user_name(client.managed_by_user_id) end as "guardianName",
   (select name from services where id = b.service_id) as "serviceName",
   missing_form_ids(b.id) = '{}' as "formsComplete",
   room.filling_forms_until as "fillingFormsUntil",
@@ -17,9 +33,7 @@ select
   case
     when b.paid_minor >= b.price_minor or b.package_credit_id is not null or b.status in ('cancelled', 'no_show')
       or b.start > scope_now() + interval '24 hours' then 0
-    else greatest(0, b.price_minor - b.paid_minor - (
-      select coalesce(sum(amount_minor), 0) from payments
-      where booking_id = b.id and status = 'pending' and claimed_at is not null))
+    else greatest(0, b.price_minor - b.paid_minor - claimed_minor(b.id))
   end as "balanceDueMinor",
   previous.start as "previousStart",
   homework.completed as "homeworkCompleted",
@@ -35,9 +49,11 @@ left join lateral (
   where client_profile_id = b.client_profile_id and start < b.start
     and status in ('confirmed', 'in_waiting', 'in_progress', 'completed')
   order by start desc limit 1) previous on true
-cross join lateral (
+-- Homework matters only for a session that is still to be held.
+left join lateral (
   select client_day(b.client_profile_id, coalesce(previous.start, scope_now() - interval '29 days')) as since,
-    client_day(b.client_profile_id, scope_now()) as today offset 0) days
+    client_day(b.client_profile_id, scope_now()) as today
+  where b.status in ('confirmed', 'in_waiting', 'in_progress') offset 0) days on true
 cross join lateral homework_between(b.client_profile_id, days.since, days.today) homework
 where b.practitioner_id = (select scope_practitioner()) and b.hold_expires_at is null;
 
@@ -73,7 +89,7 @@ begin
     'unsettled', array(
       select to_json(need) from (
         select id, start, "end", status, client_profile_id as "clientProfileId",
-          (select name from client_profiles where id = client_profile_id) as "clientName"
+          client_name(client_profile_id) as "clientName"
         from bookings
         where practitioner_id = her and start <= moment::timestamptz
           and status in ('confirmed', 'in_waiting', 'in_progress')
@@ -81,19 +97,19 @@ begin
     'withoutNote', array(
       select to_json(need) from (
         select id, start, client_profile_id as "clientProfileId",
-          (select name from client_profiles where id = client_profile_id) as "clientName"
+          client_name(client_profile_id) as "clientName"
         from bookings where practitioner_id = her and status = 'completed' and not wrapped_up
         order by start desc limit most) need),
     'newReflections', array(
       select to_json(need) from (
         select client_profile_id as "clientProfileId", max(shared_at) as "sharedAt",
-          (select name from client_profiles where id = client_profile_id) as "clientName"
+          client_name(client_profile_id) as "clientName"
         from reflections where practitioner_id = her and shared and seen_at is null
         group by client_profile_id order by 2 desc limit most) need),
     'stoppedListening', array(
       select to_json(need) from (
         select client_profile_id as "clientProfileId", last_listened_on as "lastListenedOn",
-          (select name from client_profiles where id = client_profile_id) as "clientName"
+          client_name(client_profile_id) as "clientName"
         from stopped_listening(her, practice_today) order by 2 desc nulls last limit most) need)
   )::text
   into day
