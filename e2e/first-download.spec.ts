@@ -25,7 +25,6 @@ test('each first screen is drawn from at most 800 KB', async ({ server, newDevic
         .filter(({ name }) => name.includes('/app/'))
         .reduce((sum, { encodedBodySize = 0 }) => sum + encodedBodySize, 0),
     );
-    test.info().annotations.push({ type: text, description: `${bytes} bytes` });
     expect(bytes).toBeGreaterThan(BUDGET_BYTES / 4);
     expect(bytes).toBeLessThanOrEqual(BUDGET_BYTES);
   }
