@@ -1,14 +1,7 @@
 import { untilMediaFlows } from '../../bench/support/call-measures';
 import { seated } from '../../server/testing/call';
 import { newEmail } from '../../server/testing/people';
-import {
-  admit,
-  button,
-  endSession,
-  enterWaitingRoom,
-  expectVideoAndSound,
-  watchCalls,
-} from '../support/call';
+import { expectVideoAndSound } from '../support/call';
 import { expect, test } from './support/fixtures';
 import type { Installation } from './support/installation';
 import { runMainJob } from './support/main-job';

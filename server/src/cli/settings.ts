@@ -10,26 +10,38 @@ export const SETTINGS_FILE = 'practice.env';
 
 export type Settings = Record<string, string | undefined>;
 
-const needs = (what: string) => ({
-  error: ({ input }: { input?: unknown }) => (input === undefined ? `is missing: it is ${what}.` : `must be ${what}.`),
+const needs = (what: string): { error(issue: { input?: unknown }): string } => ({
+  error: ({ input }) => (input === undefined ? `is missing: it is ${what}.` : `must be ${what}.`),
 });
 
 const listOf = (entry: z.ZodType<string, string>, what: string): z.ZodType<string[], string> =>
   z
     .string(needs(what))
     .transform((text) => text.split(/[\s,;]+/).filter(Boolean))
-    .refine((entries) => entries.length > 0 && entries.every((one) => entry.safeParse(one).success), needs(what));
+    .refine(
+      (entries) => entries.length > 0 && entries.every((one) => entry.safeParse(one).success),
+      needs(what),
+    );
 
-const addressOf = (protocol: RegExp, what: string): z.ZodURL => z.url({ protocol, abort: true, ...needs(what) });
+const addressOf = (protocol: RegExp, what: string): z.ZodURL =>
+  z.url({ protocol, abort: true, ...needs(what) });
 
 const wholeNumber = (min: number, max: number): z.ZodType<number> =>
-  z.coerce.number(needs(`a whole number from ${min} to ${max}`)).int().min(min).max(max);
+  z.coerce
+    .number(needs(`a whole number from ${min} to ${max}`))
+    .int()
+    .min(min)
+    .max(max);
 
-export const publicUrlSetting = addressOf(/^https?$/, 'the address that people use, such as https://practice.example.com')
+export const publicUrlSetting = addressOf(
+  /^https?$/,
+  'the address that people use, such as https://practice.example.com',
+)
   .transform((text) => new URL(text))
   .refine(({ href, origin }) => href === `${origin}/`, 'must be a host alone, with no path after it.')
   .refine(
-    ({ protocol, hostname }) => protocol === 'https:' || ['localhost', '127.0.0.1', '[::1]'].includes(hostname),
+    ({ protocol, hostname }) =>
+      protocol === 'https:' || ['localhost', '127.0.0.1', '[::1]'].includes(hostname),
     'must begin with https://, or health records would travel unencrypted.',
   )
   .transform(({ origin }) => origin);
@@ -49,26 +61,46 @@ const s3Schema = z.object({
 });
 
 const turnSchema = z.object({
-  TURN_URLS: listOf(z.string().regex(/^(stun|turn)s?:[^/]+$/), 'a list such as stun:host:3478,turn:host:3478'),
+  TURN_URLS: listOf(
+    z.string().regex(/^(stun|turn)s?:[^/]+$/),
+    'a list such as stun:host:3478,turn:host:3478',
+  ),
   TURN_SECRET: z.string(needs('the static-auth-secret of turnserver.conf')),
 });
 
-const proxySchema = z.union([z.enum(['loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const proxySchema = z.union([
+  z.enum(['loopback', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
 
 const serverSchema = z.object({
   PUBLIC_URL: publicUrlSetting,
   SMTP_URL: addressOf(/^smtps?$/, 'your mail server, such as smtps://user:password@mail.example.com'),
   MAIL_FROM: z
     .string(needs('the sender of mail, such as Calm Practice <hello@example.com>'))
-    .refine((from) => emailField.safeParse(from.match(/<(.*)>$/)?.[1] ?? from).success, 'must hold an email address.'),
-  OWNER_EMAILS: listOf(emailField.or(z.literal('*')), 'the addresses that may create a practice, or * for anyone'),
+    .refine(
+      (from) => emailField.safeParse(from.match(/<(.*)>$/)?.[1] ?? from).success,
+      'must hold an email address.',
+    ),
+  OWNER_EMAILS: listOf(
+    emailField.or(z.literal('*')),
+    'the addresses that may create a practice, or * for anyone',
+  ),
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(1, 65_535).default(8080),
-  TRUSTED_PROXIES: listOf(proxySchema, 'a list of addresses or subnets, loopback or uniquelocal').default(['loopback']),
+  TRUSTED_PROXIES: listOf(proxySchema, 'a list of addresses or subnets, loopback or uniquelocal').default([
+    'loopback',
+  ]),
   REQUESTS_PER_MINUTE: wholeNumber(20, 100_000_000).default(1200),
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], needs('error, warn or info')).default('info'),
   APP_ID: z.string().default('org.hypnotherapypractice.app'),
-  APPLE_TEAM_ID: z.string().regex(/^[A-Z0-9]{10}$/, 'must be ten capitals and digits.').optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be ten capitals and digits.')
+    .optional(),
   ANDROID_CERT_FINGERPRINTS: listOf(
     z.string().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/i),
     'a list of SHA-256 fingerprints, with colons between the pairs',
@@ -122,7 +154,12 @@ export function storageConfig(settings: Settings): StorageConfig {
 }
 
 export function serverConfig(settings: Settings): Config {
-  checkAll(settings, [serverSchema, storageSchema, ...ifBegun(settings, s3Schema), ...ifBegun(settings, turnSchema)]);
+  checkAll(settings, [
+    serverSchema,
+    storageSchema,
+    ...ifBegun(settings, s3Schema),
+    ...ifBegun(settings, turnSchema),
+  ]);
   const server = serverSchema.parse(settings);
   const turn = turnSchema.safeParse(settings).data;
   return {
