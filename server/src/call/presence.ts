@@ -40,7 +40,10 @@ function settleRoom(
       .where('bookingId', '=', bookingId)
       .where((seat) => seat.or([seat('socketId', '=', droppedId), leaseLapsed]))
       .execute();
-    await work.db.deleteFrom('callSeats').where('bookingId', '=', bookingId).where(forgotten).execute();
+    // A session in progress keeps its seats however long, since its media may still be flowing.
+    if (booking.status === 'confirmed') {
+      await work.db.deleteFrom('callSeats').where('bookingId', '=', bookingId).where(forgotten).execute();
+    }
     const settled = gone ? await stopWaiting(work, booking, 'system') : booking;
     await publishRoom(work, platform.io, settled, { nextSitting: !isOpen(settled.status) });
   });
@@ -55,7 +58,7 @@ async function sweep(platform: Platform): Promise<void> {
     .where((row) =>
       row.or([
         leaseLapsed,
-        forgotten,
+        row.and([row('status', '=', 'confirmed'), forgotten]),
         row.and([row('status', '=', 'in_waiting'), clientGone]),
         // Cancelled, or given its outcome, from another screen.
         row('status', 'not in', openStatuses),
