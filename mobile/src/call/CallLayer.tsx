@@ -11,12 +11,15 @@ import { useCallStore } from './call-store';
 import { useOwnDevices } from './engine/own-devices';
 import { useArrivals, useCheckIn, useRoomDetails } from './queries';
 import { stageOf, type CallState } from './rules/machine';
+import { usePreloadedCallScreen } from './use-preloaded-call-screen';
 
 /** Sits above every screen but the call's own: who has arrived, and the way back to a call. */
 export function CallLayer(): ReactNode {
   const call = useCallStore(({ current }) => current?.call);
   const arrivals = useArrivals();
-  const onCallScreen = usePathname() === '/call';
+  const pathname = usePathname();
+  const onCallScreen = pathname === '/call';
+  usePreloadedCallScreen(arrivals.length > 0 || pathname.startsWith('/join/'));
   return (
     <>
       {call && <CopyDetails bookingId={call.bookingId} />}

@@ -1,4 +1,11 @@
-import { canJoin, canReopen, joinOpensAt, joinState, REOPEN_MINUTES, type TimedBooking } from '@hypno/contract/booking/join-window';
+import {
+  canJoin,
+  canReopen,
+  joinOpensAt,
+  joinState,
+  REOPEN_MINUTES,
+  type TimedBooking,
+} from '@hypno/contract/booking/join-window';
 import { minutesLate } from '@hypno/contract/call/lateness';
 import { HOUR, msBetween } from '@hypno/contract/time';
 import { router } from 'expo-router';
@@ -15,6 +22,7 @@ import { formatDay, formatTime } from '@/ui/time';
 import { goToRoom } from './call-navigation';
 import { callIsLive, useCallStore } from './call-store';
 import { useRoomDetails } from './queries';
+import { usePreloadedCallScreen } from './use-preloaded-call-screen';
 
 type JoinableBooking = TimedBooking & { id: string };
 
@@ -23,10 +31,13 @@ export function JoinButton({ booking }: { booking: JoinableBooking }): ReactNode
   const now = useNow();
   const online = useOnline();
   const { role } = useIdentity();
-  const inThisCall = useCallStore((store) => callIsLive(store) && store.current?.call.bookingId === booking.id);
+  const inThisCall = useCallStore(
+    (store) => callIsLive(store) && store.current?.call.bookingId === booking.id,
+  );
   const state = joinState(booking, now);
   const soon = ['early', 'open'].includes(state) && msBetween(now, booking.start) < HOUR;
   const { data: details } = useRoomDetails(booking.id, role === 'client' && soon);
+  usePreloadedCallScreen(booking.status === 'in_progress');
 
   if (role === 'practitioner' && booking.status === 'completed') {
     return msBetween(booking.end, now) < 3 * HOUR && <ReopenButton bookingId={booking.id} now={now} />;
@@ -35,7 +46,8 @@ export function JoinButton({ booking }: { booking: JoinableBooking }): ReactNode
 
   const admits = role === 'practitioner' && booking.status === 'in_waiting';
   const rejoins = booking.status === 'in_progress';
-  const late = role === 'client' && details && !rejoins ? minutesLate(details.practitioner, booking.start, now) : 0;
+  const late =
+    role === 'client' && details && !rejoins ? minutesLate(details.practitioner, booking.start, now) : 0;
   const opensAt = joinOpensAt(booking);
   const opensOn = formatDay(opensAt, now);
 
@@ -70,7 +82,9 @@ export function JoinButton({ booking }: { booking: JoinableBooking }): ReactNode
 
 function ReopenButton({ bookingId, now }: { bookingId: string; now: string }): ReactNode {
   const { data: details } = useRoomDetails(bookingId);
-  const reopen = api.useMutation('post', '/bookings/{id}/reopen', { onSuccess: () => void goToRoom(bookingId) });
+  const reopen = api.useMutation('post', '/bookings/{id}/reopen', {
+    onSuccess: () => void goToRoom(bookingId),
+  });
   if (!details || !canReopen(details, now)) return null;
   return (
     <Button

@@ -1,7 +1,6 @@
 import { isOpen } from '@hypno/contract/booking/status';
 import type { RoomState } from '@hypno/contract/call/events';
 import type { Side } from '@hypno/contract/call/schemas';
-import { HOUR, shift } from '@hypno/contract/time';
 import { sql, type Updateable } from 'kysely';
 import type { CallRooms } from '../../generated/tables';
 import type { BookingRow } from '../booking/change-status';
@@ -41,57 +40,71 @@ export async function ownBooking(
   return { ...booking, side: booking.side };
 }
 
-export async function readRoom({ db }: Work, { id, status }: RoomBooking): Promise<RoomState> {
-  const rows = await db
-    .selectFrom('callRooms')
-    .leftJoin('callSeats', 'callSeats.bookingId', 'callRooms.bookingId')
-    .select(['version', 'sitting', 'admittedAt', 'side', 'attempt', 'socketId'])
-    .where('callRooms.bookingId', '=', id)
-    .execute();
-  const seats: RoomState['seats'] = { client: null, practitioner: null };
-  for (const { side, attempt, socketId } of rows) {
-    if (side && attempt) seats[side] = { attempt, connected: socketId !== null };
-  }
-  const { version = 0, sitting = 0, admittedAt = null } = rows[0] ?? {};
-  return { bookingId: id, version, status, sitting, admittedAt, seats };
+interface RoomRow extends Pick<RoomState, 'version' | 'sitting' | 'admittedAt'> {
+  seats: Partial<RoomState['seats']> | null;
 }
 
-/** Records a change, and has the practitioner and everyone who is about to see her look again. */
+const roomColumns = [
+  'version',
+  'sitting',
+  'admittedAt',
+  sql<RoomRow['seats']>`(
+    select json_object_agg(side, json_build_object('attempt', attempt, 'connected', socket_id is not null))
+    from call_seats where booking_id = call_rooms.booking_id)`.as('seats'),
+] as const;
+
+function roomOf({ id, status }: RoomBooking, row?: RoomRow): RoomState {
+  const { version = 0, sitting = 0, admittedAt = null, seats } = row ?? {};
+  return {
+    bookingId: id,
+    version,
+    status,
+    sitting,
+    admittedAt,
+    seats: { client: null, practitioner: null, ...seats },
+  };
+}
+
+export async function readRoom({ db }: Work, booking: RoomBooking): Promise<RoomState> {
+  const row = await db
+    .selectFrom('callRooms')
+    .select(roomColumns)
+    .where('bookingId', '=', booking.id)
+    .executeTakeFirst();
+  return roomOf(booking, row);
+}
+
+/**
+ * Records a change, and has the practitioner and everyone who is about to see her look again. It is one
+ * statement because Admit waits for it.
+ */
 export async function changeRoom(
   work: Work,
-  { id, practiceId, practitionerId }: RoomBooking,
+  booking: RoomBooking,
   { nextSitting = false, ...changes }: RoomChanges = {},
-): Promise<void> {
+): Promise<RoomState> {
+  const { id, practiceId, practitionerId } = booking;
   const sittings = Number(nextSitting);
-  await work.db
+  const concerned = sql<string[]>`array(
+    select managed_by_user_id::text from bookings b join client_profiles p on p.id = b.client_profile_id
+    where b.practitioner_id = ${practitionerId}
+      and b.start between scope_now() - interval '1 day' and scope_now() + interval '1 day'
+      and (b.id = ${id} or b.status in ('confirmed', 'in_waiting')
+        and b.start < scope_now() + interval '1 hour' and b."end" > scope_now() - interval '1 hour'))`;
+  const row = await work.db
     .insertInto('callRooms')
     .values({ ...changes, bookingId: id, practiceId, version: 1, sitting: sittings })
     .onConflict((conflict) =>
-      conflict.column('bookingId').doUpdateSet((row) => ({
+      conflict.column('bookingId').doUpdateSet((room) => ({
         ...changes,
-        version: row('callRooms.version', '+', 1),
-        sitting: row('callRooms.sitting', '+', sittings),
+        version: room('callRooms.version', '+', 1),
+        sitting: room('callRooms.sitting', '+', sittings),
       })),
     )
-    .execute();
-  const concerned = await work.db
-    .selectFrom('bookings')
-    .innerJoin('clientProfiles', 'clientProfiles.id', 'bookings.clientProfileId')
-    .select('managedByUserId')
-    .where('bookings.practitionerId', '=', practitionerId)
-    .where('start', '>', shift(work.now, -24 * HOUR))
-    .where('start', '<', shift(work.now, 24 * HOUR))
-    .where((row) =>
-      row('bookings.id', '=', id).or(
-        row.and([
-          row('status', 'in', ['confirmed', 'in_waiting']),
-          row('start', '<', shift(work.now, HOUR)),
-          row('end', '>', shift(work.now, -HOUR)),
-        ]),
-      ),
-    )
-    .execute();
-  work.announce('call', [practitionerId, ...concerned.map(({ managedByUserId }) => managedByUserId)]);
+    .returning([...roomColumns, concerned.as('concerned')])
+    .executeTakeFirstOrThrow();
+  work.announce('call', [practitionerId, ...row.concerned]);
+  return roomOf(booking, row);
 }
 
 /**
@@ -106,9 +119,9 @@ export async function publishRoom(
 ): Promise<RoomState> {
   work.afterCommit(() => sendRoom(io, room));
   const booking = await changed;
-  if (!isOpen(booking.status)) await work.db.deleteFrom('callSeats').where('bookingId', '=', booking.id).execute();
-  await changeRoom(work, booking, changes);
-  const room = await readRoom(work, booking);
+  if (!isOpen(booking.status))
+    await work.db.deleteFrom('callSeats').where('bookingId', '=', booking.id).execute();
+  const room = await changeRoom(work, booking, changes);
   return room;
 }
 
