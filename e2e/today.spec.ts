@@ -75,7 +75,7 @@ test('a whole day: an early arrival, an overrun, a wrap-up, a no-show and a note
       .getByRole('button', { name: 'Admit' })
       .click();
     await expectVideoAndSound(page, phone);
-    await button(page, 'Private Notes').click();
+    await button(page, 'Private notes').click();
     await notes(page).fill('Responds to the staircase.');
     await expect(shown(page, /^Saved$/)).toBeVisible();
     await button(page, 'Close').click();

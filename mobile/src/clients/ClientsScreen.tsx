@@ -76,7 +76,6 @@ function ClientList({ clients }: { clients: ClientEntry[] }): ReactNode {
         )}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: useBottomRoom() }}
         ListHeaderComponent={wanted === '' ? <OpenInvitations /> : null}
         ListEmptyComponent={

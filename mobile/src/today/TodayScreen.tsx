@@ -2,6 +2,7 @@ import { HOUR, MINUTE, msBetween, type Day, type Instant } from '@hypno/contract
 import type { PractitionerDay } from '@hypno/contract/today/schemas';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { router } from 'expo-router';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
@@ -96,7 +97,15 @@ function DayView({ day, now, isToday }: { day: PractitionerDay; now: Instant; is
           icon={CalendarBlankIcon}
           title={isToday ? 'No sessions today' : 'No sessions'}
           message={afterwards}
-        />
+        >
+          {isToday && !following && (
+            <Button
+              label="Go to your clients"
+              variant="secondary"
+              onPress={() => router.navigate('/clients')}
+            />
+          )}
+        </EmptyState>
         {needs}
       </>
     );

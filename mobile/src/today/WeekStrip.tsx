@@ -39,10 +39,10 @@ export function WeekStrip({ day, today, starts, onChoose }: WeekStripProps): Rea
               each === today && 'border-accent',
             )}
           >
-            <Text variant="small" maxFontSizeMultiplier={1.3} className={cn('font-medium', ink)}>
+            <Text variant="small" compact className={cn('font-medium', ink)}>
               {format(date, 'EEE')}
             </Text>
-            <Text variant="label" maxFontSizeMultiplier={1.5} className={cn(ink)}>
+            <Text variant="label" compact className={cn(ink)}>
               {date.getDate()}
             </Text>
             <View className="h-2 flex-row items-center gap-0.5">

@@ -8,7 +8,7 @@ type Known = Pick<SessionDetail, 'session'> & Partial<SessionDetail>;
 function fromCachedDays(id: string): DaySession | undefined {
   return queryClient
     .getQueriesData<PractitionerDay>({ queryKey: ['get', '/today'] })
-    .flatMap(([, day]) => day?.sessions ?? [])
+    .flatMap(([, day]) => (day ? [...day.sessions, day.following ?? []].flat() : []))
     .find((session) => session.id === id);
 }
 
