@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { firebaseFiles } from './plugins/firebase-files';
 
 const { SERVER_URL, APP_ID = 'org.hypnotherapypractice.app', WEB_BASE_PATH } = process.env;
-const server = new URL(SERVER_URL ?? 'http://localhost:3000');
+const server = new URL(SERVER_URL ?? 'http://localhost:8080');
 const secure = server.protocol === 'https:';
 
 const BACKGROUND = '#111318';

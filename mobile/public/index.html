@@ -22,6 +22,9 @@
       #root {
         display: flex;
       }
+      svg {
+        flex-shrink: 0;
+      }
       textarea {
         resize: none;
       }

@@ -23,6 +23,8 @@ jest.mock('react-native-safe-area-context', () => {
   const mock = require('react-native-safe-area-context/jest/mock').default;
   return { ...mock, SafeAreaListener: require('react-native').View };
 });
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
 jest.mock('expo-crypto', () => require('./expo-crypto'));
 jest.mock('expo-secure-store', () => require('./expo-secure-store'));
 jest.mock('expo-notifications', () => require('./expo-notifications'));

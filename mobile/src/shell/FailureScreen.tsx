@@ -7,6 +7,7 @@ import { remedyForMissingCode } from '@/device/missing-code';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { goHome } from '@/ui/navigation';
+import { KitProvider } from './KitProvider';
 
 export function FailureScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   useEffect(() => reportError(error), [error]);
@@ -29,5 +30,23 @@ export function FailureScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
         />
       </EmptyState>
     </View>
+  );
+}
+
+/** For a failure of the root layout, whose providers and navigator are gone with it. */
+export function RootFailureScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(() => reportError(error), [error]);
+  return (
+    <KitProvider>
+      <View className="flex-1 justify-center bg-background">
+        <EmptyState
+          icon={WarningCircleIcon}
+          title="The app stopped working"
+          message="What you had saved is safe."
+        >
+          <Button label="Try again" onPress={remedyForMissingCode(error) ?? retry} />
+        </EmptyState>
+      </View>
+    </KitProvider>
   );
 }

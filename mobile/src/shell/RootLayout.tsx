@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
 import { useEffect, type ReactNode } from 'react';
 import { Uniwind } from 'uniwind';
 import { useSignIn, useMember } from '@/api/identity';
@@ -11,6 +10,7 @@ import { GestureRoot } from '@/device/GestureRoot';
 import { Overlays } from '@/ui/Overlays';
 import { colors } from '@/ui/theme';
 import { Gate } from './Gate';
+import { KitProvider } from './KitProvider';
 import { Layers } from './Layers';
 import { start } from './start';
 import { useFreshIdentity } from './use-fresh-identity';
@@ -18,7 +18,6 @@ import { useFreshIdentity } from './use-fresh-identity';
 Uniwind.setTheme('dark');
 void SplashScreen.preventAutoHideAsync();
 
-const kitConfig = { devInfo: { stylingPrinciples: false } };
 const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
 
 export function RootLayout(): ReactNode {
@@ -31,11 +30,11 @@ export function RootLayout(): ReactNode {
 
   return (
     <GestureRoot style={{ flex: 1, backgroundColor: colors.background }}>
-      <HeroUINativeProviderRaw config={kitConfig}>
+      <KitProvider>
         <QueryClientProvider client={queryClient}>
           <ThemeProvider value={navigationTheme}>{started && <Screens />}</ThemeProvider>
         </QueryClientProvider>
-      </HeroUINativeProviderRaw>
+      </KitProvider>
       <StatusBar style="light" />
     </GestureRoot>
   );

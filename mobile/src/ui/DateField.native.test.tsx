@@ -2,8 +2,6 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DateField } from './DateField';
 
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
-
 test.each([0, 23])('a date picked at hour %i is that local date, whatever the date is in UTC', (hour) => {
   const onChange = jest.fn();
   render(<DateField label="Date of birth" value="2015-02-10" onChange={onChange} />);

@@ -61,11 +61,11 @@ function RowBody({
         <View className="flex-1 gap-0.5">
           {/* A value that does not fit beside the title drops below it. */}
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Text tone={tone} className="shrink">
+            <Text tone={tone} className="max-w-full">
               {title}
             </Text>
             {value !== undefined && (
-              <Text variant="detail" className="shrink">
+              <Text variant="detail" className="max-w-full">
                 {value}
               </Text>
             )}
