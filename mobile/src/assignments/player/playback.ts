@@ -77,6 +77,12 @@ export class Playback {
     if (!isReady) void this.load();
   }
 
+  /** Moves from the stream to a download that has just arrived: now if silent, else at the next Play. */
+  preferDownload(): void {
+    if (this.isSounding) this.linkExpiresAt &&= serverNow();
+    else if (this.attempt) void this.load();
+  }
+
   pause(): void {
     if (!this.isSounding) return;
     this.update({ state: 'paused' });

@@ -4,6 +4,7 @@ import { serverNow } from '@/api/clock';
 import { currentIdentity } from '@/api/identity';
 import { onSignOut } from '@/api/person-store';
 import { callIsLive, useCallStore } from '@/call/call-store';
+import { useDownloads } from '../downloads/download-store';
 import { Playback, type PlaybackState } from './playback';
 import { resumePoint } from './resume';
 
@@ -78,5 +79,9 @@ export function dropIfIdle(): void {
   if (state === 'cued' || state === 'ended') closePlayer();
 }
 
+useDownloads.subscribe((now, before) => {
+  const mediaKey = usePlayer.getState().current?.assignment.mediaKey ?? '';
+  if (now[mediaKey]?.state === 'ready' && before[mediaKey]?.state === 'downloading') playback?.preferDownload();
+});
 useCallStore.subscribe((call) => callIsLive(call) && pause());
 onSignOut(closePlayer);
