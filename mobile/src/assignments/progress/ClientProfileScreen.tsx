@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useIdentity } from '@/api/identity';
 import { refreshTopics } from '@/api/query-client';
 import { SuggestSession } from '@/booking/SuggestSession';
+import { SessionHistory } from '@/clients/SessionHistory';
 import { SubmittedForms } from '@/forms/SubmittedForms';
 import { ComingOfAge } from '@/guardians/ComingOfAge';
 import { SharedReflections } from '@/reflections/SharedReflections';
@@ -63,6 +64,7 @@ export function ClientProfileScreen(): ReactNode {
           <SuggestSession clientProfileId={id} />
         </>
       )}
+      {client && <SessionHistory clientProfileId={id} />}
     </Screen>
   );
 }
