@@ -49,10 +49,10 @@ async function startPlaying(seconds: number, downloadLabel = 'Downloaded') {
   return assignment;
 }
 
-/** From here on the clock moves but no timer fires, and the screen draws nothing. */
+/** From here on the clock moves but no timer fires. React Native's immediates are microtasks, which go on. */
 function lockPhone() {
   phoneAudio.locked = true;
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] });
 }
 
 async function listenFor(seconds: number) {
@@ -76,8 +76,6 @@ async function onServer({ id }: { id: string }) {
 
 afterEach(() => {
   closePlayer();
-  // React keeps its place in the stopped timers, and would never draw again without them.
-  if (phoneAudio.locked) jest.runOnlyPendingTimers();
   jest.useRealTimers();
   jest.restoreAllMocks();
   phoneAudio.locked = false;
