@@ -35,6 +35,9 @@ async function assignRecording(seconds: number) {
   });
   const body = { clientProfileId: samples.profileId, contentItemIds: [(await upload.json()).id] };
   const { assignments } = await dataOf(practitioner.POST('/assignments', { body: body as never }));
+  // Other tests share this library and expect its first items.
+  const params = { path: { id: body.contentItemIds[0] } };
+  await practitioner.PATCH('/library/{id}', { params, body: { archived: true } });
   phoneAudio.durationSec = seconds;
   return assignments[0]!;
 }
@@ -56,7 +59,7 @@ function lockPhone() {
 }
 
 async function listenFor(seconds: number) {
-  for (let elapsed = 0; elapsed < seconds; ) {
+  for (let elapsed = 0; elapsed < seconds;) {
     const step = player().tick();
     elapsed += step;
     jest.setSystemTime(Date.now() + step * SECOND);
@@ -150,7 +153,9 @@ test('left paused overnight and offline, the next sound is a listen of its own',
   await player().seekTo(0, 0, 0);
   player().pressRemotePlay();
   await listenFor(30);
-  const listens = useRecentListens.getState().listens.filter(({ assignmentId }) => assignmentId === assignment.id);
+  const listens = useRecentListens
+    .getState()
+    .listens.filter(({ assignmentId }) => assignmentId === assignment.id);
   expect(listens.map(({ ranges }) => ranges)).toEqual([[{ from: 0, to: 60 }], [{ from: 0, to: 30 }]]);
   expect(listenWrites.pending()).toHaveLength(2);
 });
