@@ -28,8 +28,8 @@ test('an admin reads nothing clinical of a client she moves to herself, until th
   const moved = await admin.post(`/clients/${client.profileId}/move`, { practitionerId: admin.userId });
   expect(moved.movedSessions).toBe(1);
   expect(await kindsSeenBy(world, admin)).toBe('');
-  // The former practitioner keeps what was made with her, but no longer follows the homework.
-  expect(await kindsSeenBy(world, practitioner)).toBe('audio checkin form message note recording shared');
+  // The former practitioner keeps what was made with her, but no longer follows the homework or the journal.
+  expect(await kindsSeenBy(world, practitioner)).toBe('audio checkin form message note recording');
 
   await client.post(`/clients/${client.profileId}/history-consent`, { agree: true });
   expect(await kindsSeenBy(world, admin)).toBe('answer assignment audio checkin form recording shared');

@@ -9,9 +9,31 @@ import { invite } from '../clients/invitations';
 import { readProfile } from '../clients/profiles';
 import type { Api } from '../platform/http/api';
 import { conflict, invalid, notFound } from '../platform/refusal';
+import type { Scope } from '../platform/scope';
 import { watchComingOfAge } from './coming-of-age';
 
 const MOST_PROFILES = 20;
+
+/**
+ * Whoever accepts a take-over reads the whole record. An admin could move a profile to herself and invite an
+ * address of her own, so while the colleague whose records they are is still here, it is hers to send.
+ */
+async function refuseAdminsShortcut({ db, roles }: Scope, clientProfileId: string): Promise<void> {
+  if (!roles.includes('admin')) return;
+  const colleague = await db
+    .selectFrom('clientProfiles')
+    .innerJoin('memberships', (join) => join.on(sql<boolean>`user_id = any (former_practitioner_ids)`))
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select('displayName')
+    .where('clientProfiles.id', '=', clientProfileId)
+    .where((is) => is.and({ historyShared: false, role: 'practitioner', status: 'active' }))
+    .executeTakeFirst();
+  if (!colleague) return;
+  throw conflict(
+    'earlier_records',
+    `This profile holds records made with ${colleague.displayName}. Move the client back, so that they can send the invitation.`,
+  );
+}
 
 export function guardianRoutes(app: Api): void {
   // Outside row security, which knows only the profiles that existed when the request began.
@@ -106,6 +128,9 @@ export function guardianRoutes(app: Api): void {
           .where((is) => is.and({ id: profile.managedByUserId, email }))
           .executeTakeFirst();
         if (isGuardians) throw invalid('That is their guardian’s address. Enter their own.', 'email');
+
+        await refuseAdminsShortcut(scope, clientProfileId);
+        await scope.audit('change', 'take-over invitation', clientProfileId);
 
         // An invitation to a mistyped address must not stay open: it hands over a whole record.
         await scope.db

@@ -5,6 +5,7 @@ import {
   type RecordingFields,
   recordingFieldsSchema,
 } from '@hypno/contract/library/schemas';
+import type { FastifyReply } from 'fastify';
 import type { Api } from '../platform/http/api';
 import { receiveUpload } from '../platform/http/upload';
 import { registerFile, type StoredFile, storeFile } from '../platform/media/files';
@@ -81,6 +82,15 @@ async function addRecording(
   return item;
 }
 
+/** Cancelling an upload closes its connection, which can be long after the last byte arrived. */
+function whenCancelled({ raw }: FastifyReply): AbortSignal {
+  const cancellation = new AbortController();
+  const cancel = (): void => cancellation.abort(conflict('cancelled', 'The upload was cancelled.'));
+  if (raw.destroyed) cancel();
+  else raw.once('close', cancel);
+  return cancellation.signal;
+}
+
 export function recordingRoutes(app: Api, platform: Platform): void {
   app.post(
     '/recordings',
@@ -88,13 +98,14 @@ export function recordingRoutes(app: Api, platform: Platform): void {
       config: { access: 'staff' },
       schema: { consumes: ['multipart/form-data'], response: { 200: contentItemSchema } },
     },
-    (request) =>
+    (request, reply) =>
       receiveUpload(request, platform.config, SIZE_LIMIT, async (upload) => {
+        const cancelled = whenCancelled(reply);
         const fields = recordingFieldsSchema.parse(upload.fields);
         const earlier = await request.scoped((scope) => checkUpload(scope, fields));
         if (earlier) return earlier;
 
-        const { path, extension, seconds } = await prepareAudio(upload.path, upload.folder);
+        const { path, extension, seconds } = await prepareAudio(upload.path, upload.folder, cancelled);
         const audio = {
           source: { path },
           extension,
@@ -103,9 +114,10 @@ export function recordingRoutes(app: Api, platform: Platform): void {
         };
         return storeFile(platform, audio, (file) =>
           // A conversion can take minutes, in which the client may have been moved or a retry may have won.
-          request.scoped(
-            async (scope) => (await checkUpload(scope, fields)) ?? addRecording(scope, fields, file, seconds),
-          ),
+          request.scoped(async (scope) => {
+            cancelled.throwIfAborted();
+            return (await checkUpload(scope, fields)) ?? addRecording(scope, fields, file, seconds);
+          }),
         );
       }),
   );

@@ -2,6 +2,7 @@ import { newPracticeSchema, practiceSchema } from '@hypno/contract/practices/sch
 import { z } from 'zod';
 import type { Api } from '../platform/http/api';
 import { forbidden } from '../platform/refusal';
+import { adoptName } from '../signin/display-name';
 import { mayCreatePractice } from '../signin/identity';
 import { issueToken } from '../signin/tokens';
 
@@ -27,8 +28,7 @@ export function creationRoutes(app: Api): void {
         if (!mayCreatePractice(account.config, user.email)) {
           throw forbidden('This address may not create a practice here. Ask whoever runs this server.');
         }
-        const displayName = ownerName ?? (user.displayName || settings.name);
-        await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
+        await adoptName(account, ownerName ?? (user.displayName || settings.name));
         const practice = await db
           .insertInto('practices')
           .values(settings)

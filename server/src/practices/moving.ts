@@ -6,6 +6,7 @@ import {
 } from '@hypno/contract/practices/administration';
 import type { Instant } from '@hypno/contract/time';
 import { type RawBuilder, sql } from 'kysely';
+import { readParties } from '../booking/parties';
 import type { Api } from '../platform/http/api';
 import { conflict, notFound } from '../platform/refusal';
 import type { Scope } from '../platform/scope';
@@ -51,7 +52,12 @@ async function moveSessions(
   const keptSessions = [];
   for (const session of sessions) {
     if (await isFree(scope, practitionerId, session)) {
-      await db.updateTable('bookings').set({ practitionerId }).where('id', '=', session.id).execute();
+      // A note written ahead stays with its author, so the new practitioner still owes hers.
+      await db
+        .updateTable('bookings')
+        .set({ practitionerId, wrappedUp: false })
+        .where('id', '=', session.id)
+        .execute();
     } else {
       keptSessions.push({ clientName: session.clientName, start: session.start });
     }
@@ -71,9 +77,8 @@ async function moveClients(
 
   const clients = await db
     .selectFrom('clientProfiles')
-    .innerJoin('users', 'users.id', 'clientProfiles.managedByUserId')
-    .select(['clientProfiles.id', 'managedByUserId', 'practitionerId', 'email'])
-    .where(`clientProfiles.${whose.column}`, '=', whose.id)
+    .select(['id', 'managedByUserId', 'practitionerId'])
+    .where(whose.column, '=', whose.id)
     .execute();
   if (clients.length === 0) throw notFound('that client');
   if (clients.some((client) => client.managedByUserId === practitionerId)) {
@@ -92,8 +97,13 @@ async function moveClients(
     .execute();
   const sessions = await moveSessions(scope, ids, practitionerId);
 
-  for (const id of ids) await scope.audit('change', 'practitioner', id);
-  for (const to of new Set(moving.map(({ email }) => email))) {
+  const addresses = new Set<string>();
+  for (const clientProfileId of ids) {
+    await scope.audit('change', 'practitioner', clientProfileId);
+    const { clientEmail } = await readParties(scope, { clientProfileId });
+    if (clientEmail) addresses.add(clientEmail);
+  }
+  for (const to of addresses) {
     await scope.sendMail({
       to,
       subject: 'A change at your practice',

@@ -129,6 +129,7 @@ export function teamRoutes(app: Api, platform: Platform): void {
       request.scoped(async (scope) => {
         const { id } = request.params;
         await setRoles(scope, id, []);
+        await sql`select end_tokens_of_leaver(${id})`.execute(scope.db);
         scope.afterCommit(() => platform.io.in(memberRoom(scope.practiceId, id)).disconnectSockets(true));
         return DONE;
       }),

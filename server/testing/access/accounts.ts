@@ -12,7 +12,7 @@ import {
   SIGNED_IN,
   STAFF,
 } from './roles';
-import { CHILD_BORN, type World } from './world';
+import { addFormerGuardian, CHILD_BORN, type World } from './world';
 
 const PERIOD = { from: '2030-01-01', to: '2031-12-31' };
 
@@ -47,17 +47,6 @@ async function closedAccount({ server, practitioner, practiceId }: World) {
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
-}
-
-async function grownChild({ server, practitioner }: World) {
-  const child = { name: 'Alex Okafor', dateOfBirth: CHILD_BORN };
-  const { profileId } = await addClient(server, practitioner, { child });
-  await server.db
-    .updateTable('clientProfiles')
-    .set({ dateOfBirth: '2012-05-05' })
-    .where('id', '=', profileId)
-    .execute();
-  return profileId;
 }
 
 export const accountsTable: Table = {
@@ -151,7 +140,7 @@ export const accountsTable: Table = {
   'POST /children': allow(ANY_CLIENT, () => ({ body: { name: 'Jo Okafor', dateOfBirth: CHILD_BORN } })),
   'GET /clients/:id/take-over': allow(['practitioner', 'practisingAdmin'], ofClient),
   'POST /clients/:id/take-over': allow(['practitioner'], async (world) => ({
-    params: [await grownChild(world)],
+    params: [(await addFormerGuardian(world.server, world.practitioner)).profileId],
     body: { email: newEmail() },
   })),
 };

@@ -27,6 +27,17 @@ export const CHECK_IN = {
 export const PACKAGE = { name: mark('practice'), sessions: 5, priceMinor: 20_000, validDays: 90 };
 export const SERVICE = { name: mark('practice'), durationMin: 60, priceMinor: 0, depositMinor: 0 };
 
+export const setBirthDate = ({ db }: TestServer, { profileId }: Client, dateOfBirth: string) =>
+  db.updateTable('clientProfiles').set({ dateOfBirth }).where('id', '=', profileId).execute();
+
+/** Their child has turned 18, and has not taken the profile over. */
+export async function addFormerGuardian(server: TestServer, practitioner: Person) {
+  const child = { name: 'Alex Okafor', dateOfBirth: shift(server.clock.now(), -3000 * DAY).slice(0, 10) };
+  const guardian = await addClient(server, practitioner, { child });
+  await setBirthDate(server, guardian, '2000-01-01');
+  return guardian;
+}
+
 async function gatherPeople(server: TestServer, isChild: boolean) {
   const practisingAdmin = await createPractice(server, {
     name: mark('practice'),

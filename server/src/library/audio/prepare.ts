@@ -28,12 +28,16 @@ function examineInWorker(path: string, folder: string): Promise<PlayableAudio | 
 }
 
 /** Makes an upload into a file that both phones play, in `folder` if it cannot be used as it is. */
-export async function prepareAudio(path: string, folder: string): Promise<PlayableAudio> {
+export async function prepareAudio(
+  path: string,
+  folder: string,
+  signal: AbortSignal,
+): Promise<PlayableAudio> {
   const original = await examineInWorker(path, folder);
   if (!('demuxer' in original)) return original;
 
   const convertedPath = join(folder, 'converted');
-  await conversions.runExclusive(() => convertToM4a(path, original.demuxer, convertedPath));
+  await conversions.runExclusive(() => convertToM4a(path, original.demuxer, convertedPath, signal));
   const converted = await examineInWorker(convertedPath, folder).catch((error: unknown) => {
     // Given no samples, ffmpeg writes a file with no track.
     throw error instanceof AudioFault && error.code === 'not_audio' ? new AudioFault('empty_file') : error;
