@@ -98,6 +98,7 @@ export const signalSchema = z.discriminatedUnion('kind', [
       sdpMLineIndex: z.int().min(0).nullable(),
     }),
   }),
-  z.object({ kind: z.literal('stalled'), link }),
+  /** A ping only times the way to the server. */
+  z.object({ kind: z.enum(['stalled', 'ping']), link }),
 ]);
 export type Signal = z.infer<typeof signalSchema>;

@@ -159,6 +159,7 @@ export class CallRunner {
 
   private tick(): void {
     this.dispatch({ type: 'tick' });
+    this.line.calibrate();
     this.reportStall();
   }
 

@@ -9,6 +9,8 @@ const STALLED_SAMPLE_MS = 60;
 const SPEAKING_LEVEL = 0.015;
 const SPEAKING_HOLD_MS = 700;
 const FROZEN_MS = 3000;
+/** More than one pulse: a phone reports the size of the last message sent, never zero. */
+const BACKLOG_BYTES = 100;
 
 export interface LinkReport {
   flowing: boolean;
@@ -85,7 +87,7 @@ export function monitorLink(link: PeerLink, { ownState, onReport }: MonitorOptio
 
   async function sample(): Promise<void> {
     // Old pulses must not pile up behind a cut.
-    if (link.pulses.readyState === 'open' && link.pulses.bufferedAmount === 0) {
+    if (link.pulses.readyState === 'open' && link.pulses.bufferedAmount < BACKLOG_BYTES) {
       link.pulses.send(JSON.stringify({ ...ownState(), quality: gauge.quality } satisfies Pulse));
     }
     const report = await link.peer.getStats();

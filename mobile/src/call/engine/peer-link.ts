@@ -95,7 +95,8 @@ export class PeerLink {
   resendOffer(): void {
     this.queue(async () => {
       const unanswered = this.options.offers && this.round > this.settledRound;
-      if (unanswered && performance.now() - this.describedAt > ANSWER_PATIENCE_MS) this.sendDescription('offer');
+      if (unanswered && performance.now() - this.describedAt > ANSWER_PATIENCE_MS)
+        this.sendDescription('offer');
     });
   }
 
@@ -111,7 +112,8 @@ export class PeerLink {
    */
   setStalled(stalled: boolean): void {
     this.stalled = stalled;
-    if (!stalled) this.restartedAt = -Infinity;
+    // A restart from an earlier stall must not hold back this one's.
+    this.restartedAt = -Infinity;
     this.queue(() => this.encodePicture());
   }
 

@@ -9,6 +9,7 @@ export type RoomCommand = 'room:leave' | 'room:admit' | 'room:send-back' | 'call
 
 const REPLY_MS = 8000;
 const RETRY_MS = 1000;
+const PINGS = 3;
 
 export interface RoomListener {
   onRoom: (room: RoomState) => void;
@@ -26,6 +27,7 @@ export class RoomLine {
   private early: (() => void)[] = [];
   /** The quickest answer on this socket, since a busy device makes any one answer look slow. */
   private roundTripMs = 0;
+  private pingsDue = 0;
   private lastCommand: Promise<unknown> | undefined;
   private retry: ReturnType<typeof setTimeout> | undefined;
 
@@ -57,6 +59,11 @@ export class RoomLine {
     this.socket.emit('call:signal', signal, () => {
       this.roundTripMs = Math.min(this.roundTripMs, performance.now() - sentAt);
     });
+  }
+
+  /** The answer to a join includes the database's time, so a few pings follow it to time the network alone. */
+  calibrate(): void {
+    if (this.pingsDue-- > 0) this.signal({ kind: 'ping', link: '' });
   }
 
   /** Signals, and replaces the socket if the server does not answer promptly. A dead one looks alive for seconds. */
@@ -123,6 +130,7 @@ export class RoomLine {
       return;
     }
     this.roundTripMs = Math.min(1000, performance.now() - askedAt);
+    this.pingsDue = PINGS;
     this.request = { ...this.request, mode: 'resume' };
     this.iceServers = reply.data.iceServers;
     this.seated = true;
