@@ -58,8 +58,9 @@ test('a note written ahead does not excuse the new practitioner from hers', asyn
   expect((await owner.get(`/today?from=${start}&to=${end}`)).withoutNote).toMatchObject([{ id }]);
 });
 
-test('creating a second practice does not rename someone in the first', async () => {
+test('creating or joining another practice does not rename someone in the first', async () => {
   const owner = await createPractice(server);
   await createPractice(server, { email: owner.email, ownerName: 'Dee' });
+  await addClient(server, await createPractice(server), { email: owner.email, name: 'D. W.' });
   expect((await owner.get('/team')).team).toMatchObject([{ name: 'Dana Whitlock' }]);
 });

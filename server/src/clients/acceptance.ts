@@ -13,6 +13,7 @@ import { watchComingOfAge } from '../guardians/coming-of-age';
 import type { Api } from '../platform/http/api';
 import { conflict, Refusal } from '../platform/refusal';
 import type { Account } from '../platform/scope';
+import { adoptName } from '../signin/display-name';
 import { issueToken } from '../signin/tokens';
 import { dayIn, requireAdult, requireChild } from './birth-dates';
 import { readProfile } from './profiles';
@@ -164,11 +165,7 @@ export function acceptanceRoutes(app: Api): void {
           throw conflict('already_member', 'You have already joined this practice.');
 
         const profileId = role === 'client' ? await makeProfile(account, invitation, request.body) : null;
-        await db
-          .updateTable('users')
-          .set({ displayName: request.body.name })
-          .where('id', '=', userId)
-          .execute();
+        await adoptName(account, request.body.name);
         await db
           .insertInto('memberships')
           .values({ practiceId, userId, role })
