@@ -6,7 +6,7 @@ export interface MessageClientEvents {
   'message:read': (upTo: MessagePlace, acknowledge: (reply: Reply) => void) => void;
 }
 
-/** These carry no text: between servers, a large event passes through the database unencrypted. */
+/** These carry no text: devices refetch it. */
 export interface MessageServerEvents {
   'message:new': (place: MessagePlace) => void;
   'message:read': (upTo: MessagePlace) => void;
