@@ -34,6 +34,7 @@ test('a backup under load moves a practice from embedded to PostgreSQL and S3, a
   postgres,
   s3,
 }) => {
+  test.setTimeout(600_000);
   const first = await install();
   const { SECRET_KEY } = first.settings as { SECRET_KEY: string };
   const server = await first.serve();

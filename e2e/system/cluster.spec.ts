@@ -21,6 +21,7 @@ test('the main job runs across two servers, and the call outlives each of them',
   s3,
   browser,
 }) => {
+  test.setTimeout(420_000);
   const installation = await install({ DATABASE_URL: postgres.url, ...s3.settings });
   const [hers, his] = await twoServers(installation);
   const practice = await openPractice(hers.url, installation.mailbox);

@@ -56,6 +56,8 @@ export async function waitFor(what: string, ready: () => unknown, timeoutMs = 12
   }
 }
 
+const handedOut = new Set<number>();
+
 /** Below the range that Linux gives to outgoing connections, so the port is still free after a restart. */
 export async function freePort(): Promise<number> {
   for (;;) {
@@ -64,6 +66,8 @@ export async function freePort(): Promise<number> {
     if (!listening) continue;
     const { port } = server.address() as AddressInfo;
     await once(server.close(), 'close');
+    if (handedOut.has(port)) continue;
+    handedOut.add(port);
     return port;
   }
 }
