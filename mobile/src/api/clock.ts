@@ -2,11 +2,22 @@ import { SECOND, type Instant } from '@hypno/contract/time';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { correctOffset, type ClockSample } from './clock-offset';
+import { personStore } from './person-store';
 
-const useOffset = create<number>(() => 0);
+const useSavedOffset = personStore('clock', { offset: 0 });
+const useOffset = create<number>(() => useSavedOffset.getState().offset);
+let measured = false;
+
+// A launch with no connection goes by the last run's measurement.
+useSavedOffset.subscribe(({ offset }) => {
+  if (!measured) useOffset.setState(offset);
+});
 
 export function setClockBy(sample: ClockSample): void {
-  useOffset.setState((offset) => correctOffset(offset, sample));
+  const offset = correctOffset(useOffset.getState(), sample);
+  measured = true;
+  useOffset.setState(offset);
+  if (offset !== useSavedOffset.getState().offset) useSavedOffset.setState({ offset });
 }
 
 /** The time by the server's clock, which a device's may be minutes away from. */

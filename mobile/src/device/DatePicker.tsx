@@ -1,8 +1,8 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, Text } from 'react-native';
+import { SteadyPicker } from './SteadyPicker';
 
 export interface DatePickerProps {
   label: string;
@@ -54,7 +54,7 @@ export function DatePicker({
         <Text className={value ? 'text-base text-foreground' : 'text-base text-muted'}>{text}</Text>
       </Pressable>
       {open && (
-        <DateTimePicker
+        <SteadyPicker
           mode="date"
           display="spinner"
           themeVariant="dark"

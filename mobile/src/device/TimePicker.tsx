@@ -1,8 +1,8 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { Platform, Pressable, Text } from 'react-native';
+import { SteadyPicker } from './SteadyPicker';
 
 export interface TimePickerProps {
   label: string;
@@ -16,7 +16,7 @@ export function TimePicker({ label, value, onChange }: TimePickerProps): ReactNo
   // The picker deals in instants, so the time is put on a day when no clocks change.
   const instant = parseISO(`2025-01-15T${value}`);
   const picker = (
-    <DateTimePicker
+    <SteadyPicker
       mode="time"
       themeVariant="dark"
       accessibilityLabel={label}

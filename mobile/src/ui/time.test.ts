@@ -12,6 +12,7 @@ test('the practice’s time is given only where its clock reads differently', as
   const { formatPracticeTime } = await timeIn('Europe/London');
   expect(formatPracticeTime('2027-03-15T13:00:00Z', 'America/New_York')).toMatch(/^0?9:00.* in New York$/);
   expect(formatPracticeTime('2027-03-15T13:00:00Z', 'Europe/Lisbon')).toBeNull();
+  expect(formatPracticeTime('2027-03-15T13:00:00Z', 'Europe/Unknown_Here')).toBeNull();
 });
 
 test.each(['Pacific/Auckland', 'America/Los_Angeles'])('a date stays the same date in %s', async (zone) => {

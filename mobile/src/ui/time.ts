@@ -34,9 +34,14 @@ export function localDate(time: string): string {
 
 /** "9:00 AM in New York", or null where the practice's clock reads the same as the device's. */
 export function formatPracticeTime(time: string, practiceZone: string): string | null {
-  const there = formatTime(time, practiceZone);
-  if (there === formatTime(time)) return null;
-  return `${there} in ${practiceZone.replace(/^.*\//, '').replaceAll('_', ' ')}`;
+  const here = formatTime(time);
+  try {
+    const there = formatTime(time, practiceZone);
+    return there === here ? null : `${there} in ${practiceZone.replace(/^.*\//, '').replaceAll('_', ' ')}`;
+  } catch {
+    // An older phone may not know a zone that has been renamed.
+    return null;
+  }
 }
 
 /** "45 min", "1 h 30 min" or "3 days", rounded up to the minute. */
