@@ -70,3 +70,13 @@ test('a very short recording played to its end is heard in full', () => {
   report('ended', 2.45);
   expect(percentHeard(tracker.ranges, 3)).toBe(100);
 });
+
+test('a late first report loses nothing, and a skip while buffering adds nothing', () => {
+  const { tracker, report } = player();
+  report('loading', 0);
+  report('playing', 4, 4);
+  report('loading', 4);
+  report('loading', 14, 20);
+  report('playing', 14);
+  expect(tracker.ranges).toEqual([{ from: 0, to: 4 }]);
+});

@@ -8,7 +8,7 @@ const SLACK_SEC = 1.5;
 export class HeardTracker {
   private earlier: Range[];
   private run: Range | undefined;
-  private previous: { positionSec: number; playing: boolean; atMs: number } | undefined;
+  private previous: { positionSec: number; state: AudioStatus['state']; atMs: number } | undefined;
 
   constructor(
     private readonly durationSec: number,
@@ -26,12 +26,14 @@ export class HeardTracker {
   /** A seek is a jump that the clock cannot explain. That also catches scrubbing on the lock screen. */
   observe({ state, positionSec, rate }: AudioStatus, atMs: number): void {
     const { previous } = this;
-    this.previous = { positionSec, playing: state === 'playing', atMs };
+    this.previous = { positionSec, state, atMs };
     if (!previous || positionSec === previous.positionSec) return;
 
     const advanceSec = positionSec - previous.positionSec;
-    const playedSec = previous.playing ? (Math.max(0, atMs - previous.atMs) / 1000) * rate : 0;
-    const wasSounding = previous.playing || state === 'playing';
+    // Sound may have begun well before a busy thread heard of it.
+    const wasRunning = previous.state === 'playing' || (previous.state === 'loading' && state === 'playing');
+    const playedSec = wasRunning ? (Math.max(0, atMs - previous.atMs) / 1000) * rate : 0;
+    const wasSounding = wasRunning || state === 'playing';
     if (!wasSounding || advanceSec < 0 || advanceSec > playedSec + SLACK_SEC) return this.endRun();
 
     // A decoder's idea of the length may fall a little short of the stored one.
@@ -45,7 +47,7 @@ export class HeardTracker {
   /** For the app's own seeks, so that even the shortest adds nothing. */
   jumpTo(positionSec: number, atMs: number): void {
     this.endRun();
-    this.previous = { positionSec, playing: false, atMs };
+    this.previous = { positionSec, state: 'paused', atMs };
   }
 
   private endRun(): void {

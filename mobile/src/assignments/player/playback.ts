@@ -32,6 +32,7 @@ export class Playback {
   private failures = { count: 0, atSec: 0 };
   private sitting: Sitting | undefined;
   private now: PlaybackState;
+  private updatedAtMs = 0;
 
   constructor(
     assignment: Assignment,
@@ -114,7 +115,9 @@ export class Playback {
     if (!this.sitting?.isFresh) this.sitting = undefined;
     // Play may come from the lock screen, so a listen begins when sound does.
     if (state === 'playing' && !this.sitting) {
-      this.sitting = new Sitting(this.now.assignment, this.practiceId, this.now.positionSec, this.ratingBefore);
+      const atMs = this.now.state === 'loading' ? this.updatedAtMs : Date.now();
+      const start = { positionSec: this.now.positionSec, atMs };
+      this.sitting = new Sitting(this.now.assignment, this.practiceId, start, this.ratingBefore);
       this.ratingBefore = null;
     }
     this.sitting?.observe(status);
@@ -157,6 +160,7 @@ export class Playback {
 
   private update(change: Partial<PlaybackState>): void {
     this.now = { ...this.now, ...change };
+    this.updatedAtMs = Date.now();
     this.publish(this.now);
   }
 }

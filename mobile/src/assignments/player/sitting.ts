@@ -28,12 +28,14 @@ export class Sitting {
   constructor(
     assignment: Assignment,
     private readonly practiceId: string | undefined,
-    positionSec: number,
+    { positionSec, atMs }: { positionSec: number; atMs: number },
     ratingBefore: number | null,
   ) {
     const now = serverNow();
     const durationSec = (this.durationSec = assignment.durationSec ?? 0);
-    const last = useRecentListens.getState().listens.findLast(({ assignmentId }) => assignmentId === assignment.id);
+    const last = useRecentListens
+      .getState()
+      .listens.findLast(({ assignmentId }) => assignmentId === assignment.id);
     const unfinished = last && isFresh(last) && last.positionSec < durationSec ? last : undefined;
     this.listen = {
       id: newId(),
@@ -48,7 +50,7 @@ export class Sitting {
       ratingBefore: ratingBefore ?? unfinished?.ratingBefore ?? null,
     };
     this.tracker = new HeardTracker(durationSec, this.listen.ranges);
-    this.tracker.jumpTo(positionSec, Date.now());
+    this.tracker.observe({ state: 'loading', positionSec, rate: 1 }, atMs);
     this.heardBefore = occurrenceOn(assignment, dayOfListen(this.listen))?.heard ?? [];
     this.saved = { positionSec: this.listen.positionSec, complete: false };
   }
@@ -69,7 +71,8 @@ export class Sitting {
     const { durationSec } = this;
     this.tracker.observe(status, Date.now());
     const { ranges } = this.tracker;
-    const positionSec = status.state === 'ended' ? durationSec : Math.min(Math.floor(status.positionSec), durationSec);
+    const positionSec =
+      status.state === 'ended' ? durationSec : Math.min(Math.floor(status.positionSec), durationSec);
     const moved = positionSec !== this.listen.positionSec;
     this.listen = { ...this.listen, ranges, positionSec, ...(moved && { lastHeardAt: serverNow() }) };
 
@@ -79,7 +82,9 @@ export class Sitting {
     if (ranges.length === 0 || (!isDue && complete === this.saved.complete)) return;
     this.saved = { positionSec, complete };
     // A rating may have been given since, from a screen that knows only the saved copy.
-    const ratingAfter = useRecentListens.getState().listens.find(({ id }) => id === this.listen.id)?.ratingAfter;
+    const ratingAfter = useRecentListens
+      .getState()
+      .listens.find(({ id }) => id === this.listen.id)?.ratingAfter;
     saveListen({ ...this.listen, ratingAfter: ratingAfter ?? null }, this.practiceId);
   }
 }
