@@ -5,7 +5,7 @@ import {
   useAudioRecorder,
 } from 'expo-audio';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { meterLevel } from './capture-types';
 import { keepAudio } from './own-audio';
 import type { VoiceRecorder } from './own-audio-types';
@@ -18,10 +18,23 @@ const SPEECH = {
   isMeteringEnabled: true,
 };
 
+const PAUSE_CHECK_MS = 100;
+
 export function useVoiceRecorder(): VoiceRecorder {
   // A phone that locks itself would stop the recording.
   useKeepAwake();
   const recorder = useAudioRecorder(SPEECH);
+  const paused = useRef(false);
+
+  // expo-audio resumes a paused recorder by itself, with no event, when the app comes back or a phone call ends.
+  useEffect(() => {
+    const timer = setInterval(
+      () => paused.current && recorder.isRecording && recorder.pause(),
+      PAUSE_CHECK_MS,
+    );
+    return () => clearInterval(timer);
+  }, [recorder]);
+
   return useMemo(
     () => ({
       async start() {
@@ -36,9 +49,16 @@ export function useVoiceRecorder(): VoiceRecorder {
         recorder.record();
         return true;
       },
-      pause: () => recorder.pause(),
-      resume: () => recorder.record(),
+      pause() {
+        paused.current = true;
+        recorder.pause();
+      },
+      resume() {
+        paused.current = false;
+        recorder.record();
+      },
       async finish() {
+        paused.current = false;
         await recorder.stop();
         if (!recorder.uri) throw new Error('Nothing was recorded.');
         return keepAudio(recorder.uri, 'recording.m4a');
