@@ -68,7 +68,12 @@ export async function splitCommon(dist, basePath) {
     modules.some(({ needs }) => needs.some((id) => rest.has(id))),
   );
   const settings = JSON.stringify([urlOf(restName), dependents.map(({ name }) => urlOf(name))]);
-  const firstName = await save('__first', [`(${loadRestFirst})(...${settings});`, ...codeOf(first)]);
+  const firstName = await save('__first', [
+    `(${loadRestFirst})(...${settings});`,
+    ...codeOf(first),
+    // A route that is already defined is drawn at once, where one that must be fetched suspends for 300 ms.
+    ...routes.filter(({ isFirst }) => isFirst).flatMap(({ modules }) => codeOf(modules)),
+  ]);
 
   const page = path.join(dist, 'index.html');
   await writeFile(page, (await readFile(page, 'utf8')).replace(common.name, firstName));
