@@ -6,6 +6,7 @@ import { videoAllowance, type LinkQuality } from '../rules/link-quality';
 const RESEND_OFFER_MS = 1000;
 const ANSWER_PATIENCE_MS = 300;
 const RESTART_GAP_MS = 3000;
+const LATE_WORD_MS = 1000;
 
 export interface OwnTracks {
   microphone: MediaStreamTrack | null;
@@ -39,7 +40,7 @@ export class PeerLink {
   private round = 0;
   private settledRound = 0;
   private earlyCandidates: Candidate[] = [];
-  private restartedAt = -Infinity;
+  private noRestartUntil = 0;
   private describedAt = 0;
   private stalled = false;
   private closed = false;
@@ -112,8 +113,8 @@ export class PeerLink {
    */
   setStalled(stalled: boolean): void {
     this.stalled = stalled;
-    // A restart from an earlier stall must not hold back this one's.
-    this.restartedAt = -Infinity;
+    // Word of the stall that has just ended may still be on its way.
+    if (!stalled) this.noRestartUntil = performance.now() + LATE_WORD_MS;
     this.queue(() => this.encodePicture());
   }
 
@@ -153,8 +154,8 @@ export class PeerLink {
   }
 
   private restart(): void {
-    if (!this.options.offers || performance.now() - this.restartedAt < RESTART_GAP_MS) return;
-    this.restartedAt = performance.now();
+    if (!this.options.offers || performance.now() < this.noRestartUntil) return;
+    this.noRestartUntil = performance.now() + RESTART_GAP_MS;
     this.queue(() => this.offer(true));
   }
 
