@@ -134,8 +134,6 @@ test('a whole day: an early arrival, an overrun, a wrap-up, a no-show and a note
     await notes(page).fill('Left a voicemail.');
     await expect(shown(page, 'Saved on this device')).toBeVisible();
     await expect(shown(page, 'Joining needs a connection.')).toBeVisible();
-    // Launched with no connection, the app has only the device's clock to go by.
-    await page.clock.setSystemTime(server.clock.now());
     await page.reload();
     await expect(notes(page)).toHaveValue('Left a voicemail.');
     await button(page, 'Back').click();
