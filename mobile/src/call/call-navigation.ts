@@ -5,9 +5,18 @@ import { commandRoom, enterRoom, type Entry } from './call-actions';
 import { callIsLive, useCallStore } from './call-store';
 import { isAdmitted } from './rules/machine';
 
+let screensInStack = 0;
+
+/** For the call's screen, as its mount effect. */
+export function noteCallScreen(): () => void {
+  screensInStack += 1;
+  return () => void (screensInStack -= 1);
+}
+
 /** The booking is in the address so that a reload finds its way back. */
 export function showCall(bookingId: string, how: 'navigate' | 'replace' = 'navigate'): void {
-  router[how]({ pathname: '/call', params: { bookingId } });
+  // From a screen opened over the call, go back to it rather than open a second one.
+  router[screensInStack > 0 ? 'dismissTo' : how]({ pathname: '/call', params: { bookingId } });
 }
 
 /** Gives false when she would rather stay where she is. */

@@ -1,7 +1,8 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { noteCallScreen } from '../call-navigation';
 import { useCallStore } from '../call-store';
 import { stageOf, type CallState } from '../rules/machine';
 import { CallControls } from './CallControls';
@@ -15,6 +16,7 @@ export function CallScreen(): ReactNode {
   const { bookingId } = useLocalSearchParams<{ bookingId?: string }>();
   const call = useCallStore(({ current }) => current?.call);
   const [openedEmpty] = useState(!call);
+  useEffect(noteCallScreen, []);
 
   // Reached by a reload. Otherwise the call has just been closed, and whoever closed it is navigating away.
   if (!call) return openedEmpty && <Redirect href={bookingId ? `/join/${bookingId}` : '/'} />;
