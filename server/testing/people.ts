@@ -21,7 +21,7 @@ export async function signedIn(server: TestServer, email = newEmail()) {
   return new Caller(server.url, await unscoped(server.platform, null, (work) => signIn(work, email)));
 }
 
-async function personOf(server: TestServer, token: string): Promise<Person> {
+export async function personOf(server: { url: string }, token: string): Promise<Person> {
   const caller = new Caller(server.url, token);
   const { user, practice } = await caller.get('/me');
   return Object.assign(caller, {
