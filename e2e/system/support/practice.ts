@@ -1,7 +1,7 @@
 // Arranges people and records through HTTP alone, for a server in another process.
 import { HOUR, MINUTE } from '@hypno/contract/time';
 import { Caller } from '../../../server/testing/caller';
-import { type Client, newEmail, type Person } from '../../../server/testing/people';
+import { type Client, newEmail, type Person, personOf } from '../../../server/testing/people';
 
 interface Mailbox {
   nextCode(email: string): Promise<string>;
@@ -14,18 +14,6 @@ async function signIn(url: string, mailbox: Mailbox, email: string) {
     code: await mailbox.nextCode(email),
   });
   return new Caller(url, token);
-}
-
-async function personOf(url: string, token: string): Promise<Person> {
-  const caller = new Caller(url, token);
-  const { user, practice } = await caller.get('/me');
-  return Object.assign(caller, {
-    token,
-    userId: user.id,
-    email: user.email,
-    name: user.displayName,
-    practiceId: practice.id,
-  });
 }
 
 /** The same person, calling another server. */
@@ -47,7 +35,7 @@ export async function openPractice(url: string, mailbox: Mailbox) {
     cancellationHours: 24,
     lateCancelRefundPct: 50,
   });
-  const practitioner = await personOf(url, token);
+  const practitioner = await personOf({ url }, token);
 
   const email = newEmail();
   const { code } = await practitioner.post('/invitations', { email });
@@ -57,7 +45,7 @@ export async function openPractice(url: string, mailbox: Mailbox) {
     name: 'Sam Okafor',
     dateOfBirth: '1988-04-12',
   });
-  const client: Client = Object.assign(await personOf(url, accepted.token), {
+  const client: Client = Object.assign(await personOf({ url }, accepted.token), {
     profileId: accepted.clientProfile.id as string,
     practitionerId: practitioner.userId,
   });
