@@ -2,6 +2,7 @@ import type { IceServer, Signal } from '@hypno/contract/call/schemas';
 import { Mutex } from 'async-mutex';
 import { createPeer } from '@/device/capture';
 import { videoAllowance, type LinkQuality } from '../rules/link-quality';
+import { withFreshPicture } from '../rules/restart-offer';
 
 const RESEND_OFFER_MS = 1000;
 const ANSWER_PATIENCE_MS = 300;
@@ -42,6 +43,7 @@ export class PeerLink {
   private earlyCandidates: Candidate[] = [];
   private noRestartUntil = 0;
   private describedAt = 0;
+  private answerBeforeRestart = '';
   private stalled = false;
   private closed = false;
 
@@ -161,12 +163,13 @@ export class PeerLink {
 
   private sendDescription(kind: Description['kind']): void {
     this.describedAt = performance.now();
-    const sdp = this.peer.localDescription?.sdp;
+    const sdp = withFreshPicture(this.peer.localDescription?.sdp ?? '', this.answerBeforeRestart);
     if (sdp) this.options.send({ kind, link: this.options.name, round: this.round, sdp });
   }
 
   private async offer(iceRestart: boolean): Promise<void> {
     this.round += 1;
+    if (iceRestart) this.answerBeforeRestart = this.peer.remoteDescription?.sdp ?? '';
     await this.peer.setLocalDescription(await this.peer.createOffer({ iceRestart }));
     this.sendDescription('offer');
   }
