@@ -23,10 +23,14 @@ test('check 1: a new device follows an invitation link, signs in, accepts and se
   await expectAccessible(page);
   await page.getByLabel('Your name').fill('Zoë <b>Ng</b>');
   await page.getByLabel('Your date of birth').fill('1990-02-03');
+  const requests: string[] = [];
+  page.on('request', (request) => requests.push(new URL(request.url()).pathname));
   await page.getByRole('button', { name: 'Accept invitation' }).click();
 
   await expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
   await expect(page.getByText(/no sessions/i)).toBeVisible();
+  // Entering the practice a second time would pull them back from wherever they had gone next.
+  expect(requests).not.toContain('/auth/switch');
   expect(await server.db.selectFrom('clientProfiles').select(['name', 'dateOfBirth']).execute()).toEqual([
     { name: 'Zoë <b>Ng</b>', dateOfBirth: '1990-02-03' },
   ]);

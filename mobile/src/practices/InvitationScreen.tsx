@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { EnvelopeOpenIcon } from 'phosphor-react-native/src/icons/EnvelopeOpen';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { switchPractice } from '@/api/account';
 import { api } from '@/api/client';
 import { isRefusal, type ApiError } from '@/api/errors';
@@ -22,13 +22,19 @@ export function InvitationScreen(): ReactNode {
 }
 
 function Invitation({ code, email }: { code: string; email: string }): ReactNode {
-  const { data, error, refetch } = api.useQuery(
+  const {
+    data: latest,
+    error,
+    refetch,
+  } = api.useQuery(
     'get',
     '/invitations/{code}',
     { params: { path: { code } } },
-    // Read once: accepting changes the answer, while the form is still on screen.
     { meta: { persist: false }, gcTime: 0, staleTime: Infinity },
   );
+  // Accepting empties the cache and changes the answer. Acting on the new one would send them Home twice.
+  const [data, keep] = useState(latest);
+  if (latest && !data) keep(latest);
   if (data && !data.alreadyMember) return <AcceptanceForm code={code} invitation={data} />;
   return (
     <Screen title="Invitation">
